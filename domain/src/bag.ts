@@ -1,0 +1,81 @@
+import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from './limits'
+import type { LineSelection, PricedLine } from './pricing'
+
+export interface BagLine {
+  id: string
+  itemId: string
+  qty: number
+  optionIds: string[]
+  request: string | null
+  unitCents: number
+  isReward: boolean
+  rewardId: string | null
+  /** Copied from the menu, so a line can be named after its item is removed. */
+  name: string
+  thumbnailUrl: string | null
+  options: { id: string; name: string; priceDeltaCents: number }[]
+}
+
+export type BagLineDraft = Omit<BagLine, 'id'>
+
+export function createLineDraft(line: PricedLine): BagLineDraft {
+  return {
+    itemId: line.entry.id,
+    qty: line.reward ? 1 : line.qty,
+    optionIds: line.options.map((option) => option.id),
+    request: line.request,
+    unitCents: line.unitCents,
+    isReward: line.reward !== null,
+    rewardId: line.reward?.id ?? null,
+    name: line.entry.name,
+    thumbnailUrl: line.entry.thumbnailUrl,
+    options: line.options.map(({ id, name, priceDeltaCents }) => ({
+      id,
+      name,
+      priceDeltaCents,
+    })),
+  }
+}
+
+/** Equal for selections with the same item, options and request. */
+export function getSelectionKey(selection: Omit<LineSelection, 'qty'>): string {
+  return JSON.stringify([
+    selection.itemId,
+    [...selection.optionIds].sort(),
+    selection.request ?? null,
+  ])
+}
+
+export function countBagItems(lines: readonly { qty: number }[]): number {
+  return lines.reduce((sum, line) => sum + line.qty, 0)
+}
+
+/**
+ * Merges `draft` into matching paid lines up to MAX_LINE_QUANTITY and appends
+ * the remainder. Returns null when that would exceed MAX_ORDER_LINES.
+ */
+export function addBagLine(
+  lines: readonly BagLine[],
+  draft: BagLineDraft,
+  createId: () => string,
+): BagLine[] | null {
+  const draftKey = getSelectionKey(draft)
+  const nextLines: BagLine[] = []
+  let remainingQty = draft.qty
+
+  for (const line of lines) {
+    const canMerge =
+      !line.isReward && !draft.isReward && getSelectionKey(line) === draftKey
+    const mergedQty = canMerge
+      ? Math.min(remainingQty, MAX_LINE_QUANTITY - line.qty)
+      : 0
+    remainingQty -= mergedQty
+    nextLines.push(
+      mergedQty > 0 ? { ...line, qty: line.qty + mergedQty } : line,
+    )
+  }
+  if (remainingQty > 0) {
+    nextLines.push({ ...draft, id: createId(), qty: remainingQty })
+  }
+  return nextLines.length > MAX_ORDER_LINES ? null : nextLines
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod'
+
+import { MODES } from '../fulfilment'
+import { REWARD_CLASSES } from '../menu-index'
+import { ORDER_STATUSES } from '../order-status'
+import { idSchema, timestampSchema } from './common'
+
+const orderLineSchema = z.object({
+  id: idSchema,
+  itemId: idSchema,
+  name: z.string(),
+  thumbnailUrl: z.string().nullable(),
+  qty: z.int(),
+  optionIds: z.array(idSchema),
+  options: z.array(
+    z.object({ id: idSchema, name: z.string(), priceDeltaCents: z.int() }),
+  ),
+  request: z.string().nullable(),
+  menuPriceCents: z.int().describe("The item's price, before options"),
+  unitCents: z.int().describe('Charged per unit; only options on a reward'),
+  isReward: z.boolean(),
+  rewardId: idSchema.nullable(),
+  rewardClass: z.enum(REWARD_CLASSES).nullable(),
+  costCoins: z.int(),
+})
+export type OrderLine = z.infer<typeof orderLineSchema>
+
+const orderPaymentSchema = z.object({
+  method: z.enum(['wallet', 'card', 'savedCard']),
+  brand: z.string().nullable(),
+  last4: z.string().nullable(),
+})
+export type OrderPayment = z.infer<typeof orderPaymentSchema>
+
+const orderRefundSchema = z.object({
+  status: z.enum(['pending', 'done', 'failed']),
+  amountCents: z.int(),
+  reason: z.string(),
+  requestedAt: timestampSchema,
+})
+export type OrderRefund = z.infer<typeof orderRefundSchema>
+
+export const orderSchema = z.object({
+  id: idSchema,
+  number: z.int().describe('Called out at the counter; per location and day'),
+  userId: idSchema.nullable().describe('Null after account deletion'),
+  locationId: idSchema,
+  locationName: z.string(),
+  locationAddress: z.string(),
+  mode: z.enum(MODES),
+  tableNumber: z.int().nullable(),
+  lines: z.array(orderLineSchema),
+  taxRate: z.string(),
+  subtotalCents: z.int(),
+  taxCents: z.int(),
+  tipCents: z.int(),
+  totalCents: z.int(),
+  coinsEarned: z.int().describe('Credited at `ready`; 0 once cancelled'),
+  coinsSpent: z.int(),
+  status: z.enum(ORDER_STATUSES),
+  prepMinutes: z.int().nullable(),
+  readyAt: timestampSchema.nullable().describe("The kitchen's estimate"),
+  cancelReason: z.string().nullable(),
+  paymentRef: z.string().nullable(),
+  payment: orderPaymentSchema.nullable().describe('Null for a $0.00 total'),
+  refund: orderRefundSchema.nullable(),
+  createdAt: timestampSchema,
+  paidAt: timestampSchema.nullable(),
+  acceptedAt: timestampSchema.nullable(),
+  markedReadyAt: timestampSchema.nullable(),
+  completedAt: timestampSchema.nullable(),
+  cancelledAt: timestampSchema.nullable(),
+})
+export type Order = z.infer<typeof orderSchema>

@@ -1,0 +1,5 @@
+export const CATALOG_REFUSALS = {
+  unsupportedPicture: 400,
+  staleVersion: 409,
+  pictureTooLarge: 413,
+} as const

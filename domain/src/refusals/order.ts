@@ -1,0 +1,18 @@
+export const ORDER_REFUSALS = {
+  tableRequired: 400,
+  tipTooLarge: 400,
+  invalidOptions: 400,
+  tooManyRewards: 400,
+  paymentRequired: 400,
+  belowMinimumCharge: 400,
+  paymentDeclined: 402,
+  locationClosed: 409,
+  modeUnavailable: 409,
+  lineUnavailable: 409,
+  rewardIneligible: 409,
+  insufficientCoins: 409,
+  totalChanged: 409,
+  cardExpired: 409,
+  idempotencyKeyReused: 409,
+  orderStatusConflict: 409,
+} as const

@@ -1,0 +1,3 @@
+export const STAFF_REFUSALS = {
+  wrongCredentials: 401,
+} as const

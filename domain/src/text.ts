@@ -1,0 +1,31 @@
+// Contact lists and web pages wrap copied values in these format characters.
+const FORMAT_CHARACTERS = /\p{Cf}/gu
+
+// PostgreSQL text and jsonb cannot store NUL or an unpaired surrogate.
+const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/u
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length
+}
+
+export function isStorableText(text: string): boolean {
+  return !UNSTORABLE_CHARACTERS.test(text)
+}
+
+/**
+ * Normalizes a typed or pasted number or code: maps full-width forms to ASCII
+ * and strips format characters and surrounding whitespace.
+ */
+export function normalizeTypedValue(text: string): string {
+  return text.normalize('NFKC').replace(FORMAT_CHARACTERS, '').trim()
+}
+
+/** Folds case, diacritics and curly quotes, for comparison only. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[‘’‚‛ʼ]/g, "'")
+    .replace(/[“”„‟]/g, '"')
+}
