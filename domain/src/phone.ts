@@ -4,10 +4,14 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min'
+import * as z from 'zod'
 
 import { normalizeTypedValue } from './text'
 
 export type { CountryCode }
+
+export const INVALID_PHONE_MESSAGE =
+  'Enter a valid phone number, with its area code.'
 
 export function isCountryCode(text: string): text is CountryCode {
   return isSupportedCountry(text)
@@ -15,7 +19,7 @@ export function isCountryCode(text: string): text is CountryCode {
 
 function stripPhoneWrapping(text: string): string {
   return normalizeTypedValue(text)
-    .replace(/^tel:/i, '')
+    .replace(/^tel:[/\s]*/i, '')
     .replace(/^\(\+(\d+)\)/, '+$1')
 }
 
@@ -33,6 +37,14 @@ export function parsePhone(
   })
   if (!phone?.isValid() || phone.ext) return null
   return { e164: phone.number, country: phone.country }
+}
+
+/** A form field that parses typed or pasted text into E.164. */
+export function createPhoneSchema(defaultCountry: CountryCode) {
+  return z
+    .string()
+    .transform((text) => parsePhone(text, defaultCountry)?.e164)
+    .pipe(z.string(INVALID_PHONE_MESSAGE))
 }
 
 /** Uses the national format inside `homeCountry`, else the international. */

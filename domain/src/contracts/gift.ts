@@ -4,12 +4,19 @@ import { MAX_GIFT_MESSAGE_LENGTH, MIN_GIFT_COINS } from '../limits'
 import { phoneTextSchema } from './auth'
 import { createTextSchema, idSchema, timestampSchema } from './common'
 
+export const giftAmountSchema = z
+  .int32('Enter a whole number of coins.')
+  .min(MIN_GIFT_COINS, `The smallest gift is ${MIN_GIFT_COINS} coins.`)
+
+export const giftMessageSchema = createTextSchema(
+  'A message',
+  MAX_GIFT_MESSAGE_LENGTH,
+)
+
 export const giftRequestSchema = z.object({
   toPhone: phoneTextSchema,
-  amount: z
-    .int32('Enter a whole number of coins.')
-    .min(MIN_GIFT_COINS, `The smallest gift is ${MIN_GIFT_COINS} coins.`),
-  message: createTextSchema('A message', MAX_GIFT_MESSAGE_LENGTH).nullish(),
+  amount: giftAmountSchema,
+  message: giftMessageSchema.nullish(),
 })
 export type GiftRequest = z.infer<typeof giftRequestSchema>
 
@@ -19,7 +26,9 @@ export const giftSchema = z.object({
   counterparty: z
     .string()
     .nullable()
-    .describe('The other party, formatted for display; null once deleted'),
+    .describe(
+      "The recipient's phone, or the sender's name or phone; null once deleted",
+    ),
   amount: z.int(),
   message: z.string().nullable(),
   status: z.enum(['sent', 'held', 'claimed', 'expired']),
