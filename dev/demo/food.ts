@@ -1,0 +1,135 @@
+import type { DemoCategory } from './demo-item'
+
+export const FOOD_CATEGORIES: DemoCategory[] = [
+  {
+    name: 'Desserts',
+    rewardClass: 'treat',
+    items: [
+      {
+        name: 'Matcha Crêpe Cake',
+        description: 'Twenty thin layers with light cream',
+        priceCents: 700,
+        allergens: ['milk', 'egg', 'gluten'],
+      },
+      {
+        name: 'Basque Cheesecake',
+        description: 'Burnt on top and creamy in the middle',
+        priceCents: 650,
+        groups: ['Sweet sauce'],
+        allergens: ['milk', 'egg'],
+        diets: ['glutenFree', 'caffeineFree'],
+      },
+      {
+        name: 'Fudge Brownie',
+        description: 'Dark and dense, with sea salt and raspberries',
+        priceCents: 520,
+        groups: ['Sweet sauce'],
+        allergens: ['milk', 'egg', 'gluten', 'soy'],
+        soldOutAt: 'Alder Street',
+      },
+      {
+        name: 'Crème Brûlée',
+        description: 'Vanilla custard, crackling sugar and berries',
+        priceCents: 620,
+        allergens: ['milk', 'egg'],
+        diets: ['glutenFree', 'caffeineFree'],
+      },
+      {
+        name: 'Tiramisu',
+        description: 'Espresso-soaked sponge, mascarpone and cocoa',
+        priceCents: 600,
+        allergens: ['milk', 'egg', 'gluten'],
+      },
+      {
+        name: 'Pancake Stack',
+        description: 'With butter, maple syrup and blueberries',
+        priceCents: 850,
+        groups: ['Sweet sauce'],
+        allergens: ['milk', 'egg', 'gluten'],
+        diets: ['caffeineFree'],
+        onlyAt: 'Alder Street',
+      },
+      {
+        name: 'Mochi Trio',
+        description: 'Green tea, coconut, and strawberry with red bean',
+        priceCents: 330,
+        diets: ['vegan', 'glutenFree'],
+      },
+      {
+        name: 'Chocolate Chunk Cookie',
+        description: 'Crisp at the edge and soft in the centre',
+        priceCents: 200,
+        allergens: ['milk', 'egg', 'gluten', 'soy'],
+      },
+    ],
+  },
+  {
+    name: 'Savoury',
+    rewardClass: 'treat',
+    items: [
+      {
+        name: 'Cheese Toastie',
+        description: 'Melted cheddar in golden buttered bread',
+        priceCents: 550,
+        allergens: ['milk', 'gluten'],
+        diets: ['caffeineFree'],
+      },
+      {
+        name: 'Tomato Mozzarella Bagel',
+        description: 'With fresh basil on a sesame bagel',
+        priceCents: 680,
+        allergens: ['milk', 'gluten', 'sesame'],
+        diets: ['caffeineFree'],
+      },
+      {
+        name: 'Avocado Toast',
+        description: 'On sourdough, with chilli, sesame and radish',
+        priceCents: 720,
+        allergens: ['gluten', 'sesame'],
+        diets: ['vegan', 'caffeineFree'],
+      },
+      {
+        name: 'Egg Sando',
+        description: 'A jammy egg and egg salad in soft milk bread',
+        priceCents: 540,
+        allergens: ['milk', 'egg', 'gluten'],
+        diets: ['caffeineFree'],
+      },
+      {
+        name: 'Halloumi Fries',
+        description: 'Crisp and golden, with a sauce for dipping',
+        priceCents: 600,
+        groups: ['Sauce'],
+        allergens: ['milk', 'gluten'],
+        diets: ['caffeineFree'],
+      },
+      {
+        name: 'Jalapeño Bites',
+        description: 'Crumbed cream cheese and green chilli, with a dip',
+        priceCents: 510,
+        groups: ['Sauce'],
+        allergens: ['milk', 'egg', 'gluten'],
+        diets: ['caffeineFree'],
+      },
+    ],
+  },
+  {
+    name: 'Pantry',
+    rewardClass: 'none',
+    items: [
+      {
+        name: 'Matcha Tin',
+        description: '30 g of our stone-ground house blend',
+        priceCents: 2400,
+        diets: ['vegan', 'glutenFree'],
+      },
+      {
+        name: 'House Beans',
+        description: '250 g of whole coffee beans, roasted at Canal Yard',
+        priceCents: 1500,
+        diets: ['vegan', 'glutenFree'],
+        onlyAt: 'Canal Yard',
+      },
+    ],
+  },
+]
