@@ -60,9 +60,10 @@ export const newStaffAccountSchema = z.object({
 })
 export type NewStaffAccount = z.infer<typeof newStaffAccountSchema>
 
-export const staffAccountUpdateSchema = staffAccountSchema
-  .pick({ role: true, isDisabled: true })
-  .partial()
+export const staffAccountUpdateSchema = z.union([
+  z.strictObject({ role: z.enum(STAFF_ROLES) }),
+  z.strictObject({ isDisabled: z.boolean() }),
+])
 export type StaffAccountUpdate = z.infer<typeof staffAccountUpdateSchema>
 
 export const passwordResetSchema = z.object({ password: newPasswordSchema })

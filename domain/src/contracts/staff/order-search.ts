@@ -1,0 +1,34 @@
+import * as z from 'zod'
+
+import {
+  createPageSchema,
+  createTextSchema,
+  cursorQuerySchema,
+  idSchema,
+} from '../common'
+import { orderSchema } from '../order'
+import { calendarDaySchema } from './report'
+
+export const staffOrderSchema = orderSchema.extend({
+  memberName: z.string().describe("The name, else the phone's last digits"),
+  memberPhone: z.string().nullable().describe('Formatted for display'),
+})
+export type StaffOrder = z.infer<typeof staffOrderSchema>
+
+export const orderSearchSchema = cursorQuerySchema.extend({
+  text: createTextSchema('A search', 100)
+    .optional()
+    .describe("An order number, or a member's name, phone or code"),
+  day: calendarDaySchema.optional(),
+  locationId: idSchema.optional(),
+  memberId: idSchema.optional(),
+  filter: z.enum(['all', 'refunds', 'failedRefunds']).optional(),
+})
+export type OrderSearch = z.infer<typeof orderSearchSchema>
+
+export const orderSearchResultSchema = createPageSchema(
+  staffOrderSchema,
+).extend({
+  failedRefundCount: z.int().describe('Across all orders, whatever the search'),
+})
+export type OrderSearchResult = z.infer<typeof orderSearchResultSchema>
