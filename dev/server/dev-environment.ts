@@ -1,0 +1,13 @@
+const RAISED_CODE_LIMIT = '100000'
+
+/** The settings of the dev server and of tests, DATABASE_URL aside. */
+export const DEV_ENVIRONMENT = {
+  PUBLIC_URL: 'http://localhost:4000',
+  HASH_SECRET: 'second-steep-development-only-secret',
+  CAFE_COUNTRY: 'US',
+  CAFE_TIME_ZONE: 'America/New_York',
+  CODES_PER_PHONE_AND_ADDRESS_PER_DAY: RAISED_CODE_LIMIT,
+  CODES_PER_PHONE_PER_DAY: RAISED_CODE_LIMIT,
+  CODES_PER_ADDRESS_PER_HOUR: RAISED_CODE_LIMIT,
+  LOG_LEVEL: 'warn',
+}

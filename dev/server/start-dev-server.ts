@@ -1,0 +1,93 @@
+import fastify from 'fastify'
+
+import { buildServer } from '../../server/src/build-server'
+import { createContext, type ServerContext } from '../../server/src/context'
+import { migrateDatabase } from '../../server/src/database/migrate'
+import { createLogger } from '../../server/src/logger'
+import {
+  type Environment,
+  parseEnvironment,
+  settingsSchema,
+} from '../../server/src/settings'
+import {
+  type ListenAddress,
+  listenOnPort,
+  startServer,
+} from '../../server/src/start-server'
+import { buildConsole } from './console/build-console'
+import { DEV_ENVIRONMENT } from './dev-environment'
+import { FaultSwitch } from './fault-switch'
+import { createDatabaseIfMissing } from './local-database'
+import { createPassSettings } from './pass-certificates'
+import { createStandIns } from './stand-ins/stand-ins'
+
+interface DevServerOptions {
+  databaseUrl: string
+  /** 0 picks a free port. */
+  port: number
+  consolePort: number
+  /** The interface to listen on; loopback by default. */
+  host?: string
+  /** The host name in the returned URLs and in links; `host` by default. */
+  publicHost?: string
+  backOfficeDirectory?: string
+  /** Overrides of DEV_ENVIRONMENT. */
+  environment?: Environment
+}
+
+/** PUBLIC_URL contains the port, so it is resolved before the server is built. */
+async function resolvePort(address: ListenAddress): Promise<number> {
+  const probe = fastify()
+  return listenOnPort(probe, address, 'PORT').finally(() => probe.close())
+}
+
+async function seedIfEmpty(context: ServerContext) {
+  const location = await context.database
+    .selectFrom('locations')
+    .select('id')
+    .executeTakeFirst()
+  if (!location) return
+}
+
+/** Creates, migrates and seeds the database, then starts the API and the console. */
+export async function startDevServer(options: DevServerOptions) {
+  const { databaseUrl, host = '127.0.0.1', publicHost = host } = options
+  const port = await resolvePort({ host, port: options.port })
+  const settings = parseEnvironment(settingsSchema, {
+    ...DEV_ENVIRONMENT,
+    ...createPassSettings(),
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: `http://${publicHost}:${port}`,
+    ...options.environment,
+  })
+  const logger = createLogger(settings.LOG_LEVEL)
+  await createDatabaseIfMissing(databaseUrl)
+  await migrateDatabase(databaseUrl, logger)
+
+  const standIns = createStandIns()
+  const context = await createContext(standIns, settings, logger)
+  await seedIfEmpty(context)
+
+  const app = await buildServer(context, options.backOfficeDirectory)
+  const faultSwitch = new FaultSwitch(app)
+  const consoleApp = await buildConsole({ context, standIns, faultSwitch })
+  const consolePort = await listenOnPort(
+    consoleApp,
+    { host, port: options.consolePort },
+    'DEV_CONSOLE_PORT',
+  )
+  const server = await startServer(app, context, { host, port })
+
+  return {
+    apiUrl: `http://${publicHost}:${port}`,
+    consoleUrl: `http://${publicHost}:${consolePort}`,
+    context,
+    standIns,
+    async close() {
+      // Drops hanging requests and idle browser sockets, which would block close.
+      faultSwitch.setMode('offline')
+      await consoleApp.close()
+      await server.close()
+    },
+  }
+}

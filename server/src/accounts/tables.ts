@@ -1,0 +1,45 @@
+import type { PushPlatform } from '@second-steep/domain/contracts/user'
+import type { ColumnType, Generated, Selectable } from 'kysely'
+
+/** Starts at 0; only `postLedgerEntries` updates it. */
+type CoinTotal = ColumnType<number, never, number>
+
+interface UsersTable {
+  id: Generated<string>
+  phone: string | null
+  name: string | null
+  memberCode: string
+  referralCode: string
+  referredBy: string | null
+  coinBalance: CoinTotal
+  lifetimeCoins: CoinTotal
+  pushToken: string | null
+  pushPlatform: PushPlatform | null
+  notificationsEnabled: Generated<boolean>
+  createdAt: Date
+  deletedAt: Date | null
+}
+export type UserRow = Selectable<UsersTable>
+
+interface MemberSessionsTable {
+  tokenHash: string
+  userId: string
+  createdAt: Date
+}
+
+interface SignInCodesTable {
+  id: Generated<string>
+  phoneHash: string
+  addressHash: string
+  codeHash: string
+  wrongAttemptCount: Generated<number>
+  createdAt: Date
+  expiresAt: Date
+  usedAt: Date | null
+}
+
+export interface AccountTables {
+  users: UsersTable
+  memberSessions: MemberSessionsTable
+  signInCodes: SignInCodesTable
+}

@@ -1,0 +1,86 @@
+import cookie from '@fastify/cookie'
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import websocket from '@fastify/websocket'
+import { SERVER_TIME_HEADER } from '@second-steep/domain/live'
+import fastify, { type FastifyBaseLogger } from 'fastify'
+import { serializerCompiler } from 'fastify-type-provider-zod'
+
+import { registerCafeRoutes } from './cafe/routes'
+import type { ServerContext } from './context'
+import { FEATURES } from './features'
+import type { App } from './http/app'
+import { registerBackOffice } from './http/back-office'
+import { handleError, handleNotFound } from './http/error-handler'
+import { registerGuards } from './http/guards'
+import { registerOpenApi } from './http/openapi'
+import { registerValidation } from './http/validation'
+import { registerLiveRoutes } from './live/routes'
+
+const BODY_LIMIT_BYTES = 64 * 1024
+const SOCKET_MESSAGE_LIMIT_BYTES = 1024
+const PREFLIGHT_CACHE_SECONDS = 7200
+// Fits a percent-encoded idempotency key of the maximum length.
+const MAX_PARAM_LENGTH = 600
+const REQUEST_TIMEOUT_MS = 120_000
+
+async function registerHeaders(app: App, { settings, clock }: ServerContext) {
+  const isHttps = settings.PUBLIC_URL.startsWith('https:')
+  await app.register(helmet, {
+    strictTransportSecurity: isHttps,
+    // The app loads menu pictures from another origin.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  })
+  // Credentials are not allowed, so another origin cannot use the staff cookie.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag'],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  })
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString())
+    done()
+  })
+}
+
+/** Builds the HTTP server without listening or starting background work. */
+export async function buildServer(
+  context: ServerContext,
+  backOfficeDirectory?: string,
+): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.logger
+  const app: App = fastify({
+    loggerInstance,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.settings.TRUSTED_PROXIES ?? false,
+    routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
+    frameworkErrors: handleError,
+  })
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(handleError)
+  app.setNotFoundHandler(handleNotFound)
+  registerValidation(app)
+
+  await registerHeaders(app, context)
+  await app.register(cookie)
+  await app.register(websocket, {
+    options: { maxPayload: SOCKET_MESSAGE_LIMIT_BYTES },
+  })
+  registerGuards(app, context)
+  await registerOpenApi(app)
+
+  registerCafeRoutes(app, context)
+  registerLiveRoutes(app, context)
+  for (const registerRoutes of FEATURES.flatMap(({ routes }) => routes)) {
+    await registerRoutes(app, context)
+  }
+  if (backOfficeDirectory) await registerBackOffice(app, backOfficeDirectory)
+  return app
+}

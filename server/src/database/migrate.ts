@@ -1,0 +1,46 @@
+import { Logger as WorkerLogger, runMigrations } from 'graphile-worker'
+import { Kysely, Migrator, PostgresDialect } from 'kysely'
+import type { Logger } from 'pino'
+
+import { createPool } from './database'
+import * as accounts from './migrations/001-accounts'
+import * as catalog from './migrations/002-catalog'
+import * as staff from './migrations/003-staff'
+import * as giftsAndReferrals from './migrations/004-gifts-and-referrals'
+import * as ordersAndLedger from './migrations/005-orders-and-ledger'
+
+// Imported statically, because the bundled server has no directory to list.
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-catalog': catalog,
+  '003-staff': staff,
+  '004-gifts-and-referrals': giftsAndReferrals,
+  '005-orders-and-ledger': ordersAndLedger,
+}
+
+/** Applies pending migrations. Concurrent callers wait on an advisory lock. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<void> {
+  const pool = createPool(databaseUrl, 3, logger)
+  const lockClient = await pool.connect()
+  try {
+    await lockClient.query("select pg_advisory_lock(hashtext('migrations'))")
+    await runMigrations({
+      pgPool: pool,
+      logger: new WorkerLogger(
+        () => (_level, message) => logger.debug(message),
+      ),
+    })
+    const { error } = await new Migrator({
+      db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+      provider: { getMigrations: async () => MIGRATIONS },
+    }).migrateToLatest()
+    if (error) throw error
+  } finally {
+    // Closing the connection releases the advisory lock.
+    lockClient.release(true)
+    await pool.end()
+  }
+}

@@ -1,0 +1,67 @@
+import {
+  Logger as WorkerLogger,
+  run,
+  type RunnerOptions,
+  runOnce,
+} from 'graphile-worker'
+
+import type { ServerContext } from '../context'
+import type { JobPayloads } from './enqueue-job'
+import { repeatTask } from './repeat-task'
+
+const JOB_CONCURRENCY = 8
+const WORKER_POOL_SIZE = 3
+const RESTART_DELAY_MS = 500
+
+type JobHandlers = {
+  [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>
+}
+
+function getWorkerOptions(context: ServerContext): RunnerOptions {
+  const handlers: Partial<JobHandlers> = {
+    removeCard: ({ processorToken }) =>
+      context.payments.removeCard(processorToken),
+  }
+  return {
+    connectionString: context.settings.DATABASE_URL,
+    maxPoolSize: WORKER_POOL_SIZE,
+    noHandleSignals: true,
+    // Unbatched, a connection lost while a job is released is an unhandled
+    // rejection. Batched, it stops the runner, which is then restarted.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    // `enqueueJob` is the only producer, so each payload has its declared type.
+    taskList: handlers as RunnerOptions['taskList'],
+    logger: new WorkerLogger(() => (level, message) => {
+      context.logger[level === 'error' ? 'warn' : 'debug'](message)
+    }),
+  }
+}
+
+async function runWorker(context: ServerContext, signal: AbortSignal) {
+  const runner = await run({
+    ...getWorkerOptions(context),
+    concurrency: JOB_CONCURRENCY,
+    parsedCronItems: [],
+  })
+  // `stop` rejects only when the runner is already stopping.
+  const stopRunner = () => runner.stop().catch(() => {})
+  if (signal.aborted) return stopRunner()
+  signal.addEventListener('abort', stopRunner)
+  await runner.promise.finally(() =>
+    signal.removeEventListener('abort', stopRunner),
+  )
+}
+
+/** Runs queued jobs until the returned function is called. */
+export function startJobWorker(context: ServerContext): () => Promise<void> {
+  return repeatTask(
+    (signal) => runWorker(context, signal),
+    RESTART_DELAY_MS,
+    context.logger.child({ task: 'jobWorker' }),
+  )
+}
+
+/** Runs the jobs that are due, and resolves when none is left. */
+export function runQueuedJobs(context: ServerContext): Promise<void> {
+  return runOnce(getWorkerOptions(context))
+}

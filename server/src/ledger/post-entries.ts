@@ -1,0 +1,107 @@
+import {
+  LEDGER_RULES,
+  type LedgerReason,
+} from '@second-steep/domain/ledger-reasons'
+import { formatInteger } from '@second-steep/domain/money'
+
+import type { UserRow } from '../accounts/tables'
+import type { Transaction } from '../database/database'
+import { Refusal } from '../http/refusal'
+import { publishLiveEvent } from '../live/events'
+
+export interface LedgerPosting {
+  userId: string
+  delta: number
+  reason: LedgerReason
+  note?: string | null
+  orderId?: string
+  giftId?: string
+  /** For an entry that has a location but no order. */
+  locationId?: string
+}
+
+/**
+ * Locks users in id order, so concurrent transfers cannot deadlock. Pass every
+ * user that the transaction changes to its first call.
+ */
+export function lockAccounts(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<UserRow[]> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute()
+}
+
+function sumDeltas(postings: LedgerPosting[]): number {
+  return postings.reduce((sum, { delta }) => sum + delta, 0)
+}
+
+/** Only `earningsReversed` may take a balance below zero. */
+function assertBalanceCovers(
+  { coinBalance }: UserRow,
+  postings: LedgerPosting[],
+) {
+  const requiredCoins = -sumDeltas(
+    postings.filter(
+      ({ delta, reason }) => delta < 0 && reason !== 'earningsReversed',
+    ),
+  )
+  if (requiredCoins > 0 && requiredCoins > coinBalance) {
+    throw new Refusal(
+      'insufficientCoins',
+      `That takes ${formatInteger(requiredCoins)} coins, and the balance is ${formatInteger(coinBalance)}.`,
+      { coinBalance, requiredCoins },
+    )
+  }
+}
+
+async function updateTotals(
+  transaction: Transaction,
+  userId: string,
+  postings: LedgerPosting[],
+) {
+  const lifetimeDelta = sumDeltas(
+    postings.filter(({ reason }) => LEDGER_RULES[reason].affectsLifetime),
+  )
+  await transaction
+    .updateTable('users')
+    .set((eb) => ({
+      coinBalance: eb('coinBalance', '+', sumDeltas(postings)),
+      lifetimeCoins: eb('lifetimeCoins', '+', lifetimeDelta),
+    }))
+    .where('id', '=', userId)
+    .execute()
+  await publishLiveEvent(transaction, { type: 'account', userId })
+}
+
+/**
+ * The only function that moves coins. Skips postings whose delta is 0, and
+ * throws `insufficientCoins` when a balance does not cover its debits.
+ */
+export async function postLedgerEntries(
+  transaction: Transaction,
+  postings: LedgerPosting[],
+  createdAt: Date,
+): Promise<void> {
+  const entries = postings
+    .filter(({ delta }) => delta !== 0)
+    .map((posting) => ({
+      ...posting,
+      kind: LEDGER_RULES[posting.reason].kind,
+      createdAt,
+    }))
+  if (entries.length === 0) return
+
+  const userIds = entries.map(({ userId }) => userId)
+  for (const account of await lockAccounts(transaction, userIds)) {
+    const accountEntries = entries.filter(({ userId }) => userId === account.id)
+    assertBalanceCovers(account, accountEntries)
+    await updateTotals(transaction, account.id, accountEntries)
+  }
+  await transaction.insertInto('ledgerEntries').values(entries).execute()
+}

@@ -1,0 +1,20 @@
+import { sql } from 'kysely'
+
+import type { Database } from '../database/database'
+
+export const LIVE_CHANNEL = 'live_events'
+
+export type LiveEvent =
+  | { type: 'catalog' }
+  | { type: 'account'; userId: string }
+  | { type: 'order'; orderId: string; userId: string | null }
+
+/** Reaches every server process, once the surrounding transaction commits. */
+export async function publishLiveEvent(
+  database: Database,
+  event: LiveEvent,
+): Promise<void> {
+  await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.execute(
+    database,
+  )
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod'
+
+import { accountSettingsShape } from './accounts/settings'
+import { StartupError } from './startup-error'
+import { isTimeZone } from './time'
+
+export const portSchema = z.coerce
+  .number('must be a port number')
+  .int()
+  .min(0)
+  .max(65535)
+
+export const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http(s) URL' })
+    .transform((url) => url.replace(/\/+$/, '')),
+  CAFE_TIME_ZONE: z
+    .string()
+    .refine(isTimeZone, 'must be an IANA time zone such as America/New_York'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((text) => text.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must list IP addresses or CIDR ranges',
+        ),
+      ),
+    )
+    .optional(),
+  ADAPTER_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .max(30_000)
+    .default(7000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  ...accountSettingsShape,
+})
+export type Settings = z.infer<typeof settingsSchema>
+
+export type Environment = Record<string, string | undefined>
+
+/** Validates `environment`; a blank variable counts as unset. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
+  )
+  const result = schema.safeParse(variables)
+  if (result.success) return result.data
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0])
+    return `  ${name}: ${variables[name] ? message : 'is not set'}`
+  })
+  throw new StartupError(
+    ['Fix these settings (.env.example describes each):', ...problems].join(
+      '\n',
+    ),
+  )
+}
