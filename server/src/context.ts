@@ -1,5 +1,6 @@
 import type { Logger } from 'pino'
 
+import { type CatalogCache, createCatalogCache } from './catalog/catalog-cache'
 import { createDatabase, createPool, type Database } from './database/database'
 import { type LiveListener, startLiveListener } from './live/listener'
 import { guardAdapters } from './services/guard-adapters'
@@ -12,6 +13,7 @@ export interface ServerContext extends Services {
   logger: Logger
   database: Database
   live: LiveListener
+  catalog: CatalogCache
 }
 
 export async function createContext(
@@ -31,6 +33,7 @@ export async function createContext(
     logger,
     database,
     live,
+    catalog: createCatalogCache(database),
   }
 }
 

@@ -7,9 +7,20 @@ import type {
 } from '@second-steep/domain/menu-index'
 import type { Generated, JSONColumnType } from 'kysely'
 
+interface VersionedColumns {
+  id: Generated<string>
+  version: Generated<number>
+}
+
+interface ArchivableColumns extends VersionedColumns {
+  name: string
+  isArchived: Generated<boolean>
+  position: Generated<number>
+}
+
 export interface CatalogTables {
-  locations: {
-    id: Generated<string>
+  catalogRevision: { revision: string }
+  locations: VersionedColumns & {
     name: string
     address: string
     phone: string
@@ -26,29 +37,17 @@ export interface CatalogTables {
     thumbnail: Buffer
     color: string
   }
-  categories: {
-    id: Generated<string>
-    name: string
-    position: Generated<number>
-  }
-  menuItems: {
-    id: Generated<string>
+  categories: ArchivableColumns
+  menuItems: ArchivableColumns & {
     categoryId: string
     pictureId: string | null
-    name: string
     description: string
     priceCents: number
     rewardClass: RewardClass | 'none'
     allergens: Generated<Allergen[]>
     diets: Generated<Diet[]>
-    position: Generated<number>
   }
-  modifierGroups: {
-    id: Generated<string>
-    name: string
-    required: boolean
-    maxSelect: number
-  }
+  modifierGroups: ArchivableColumns & { required: boolean; maxSelect: number }
   modifierOptions: {
     id: Generated<string>
     groupId: string
@@ -57,16 +56,12 @@ export interface CatalogTables {
     allergens: Generated<Allergen[]>
     position: number
   }
-  itemModifierGroups: { itemId: string; groupId: string; position: number }
+  itemModifierGroups: { itemId: string; groupId: string }
   locationItems: {
     locationId: string
     itemId: string
     available: Generated<boolean>
   }
   soldOutOptions: { locationId: string; optionId: string }
-  rewards: {
-    id: Generated<string>
-    rewardClass: RewardClass
-    costCoins: number
-  }
+  rewards: VersionedColumns & { rewardClass: RewardClass; costCoins: number }
 }

@@ -2,8 +2,8 @@ import * as z from 'zod'
 
 import { MODES } from '../../fulfilment'
 import { MAX_NAME_LENGTH } from '../../limits'
-import { phoneTextSchema } from '../auth'
-import { createRequiredTextSchema } from '../common'
+import { type CountryCode, createPhoneSchema } from '../../phone'
+import { createRequiredTextSchema, idSchema } from '../common'
 import { hoursRangeSchema, taxRateSchema } from '../location'
 import { createSetSchema, versionSchema } from './catalog-fields'
 
@@ -20,26 +20,38 @@ function isTimeZoneName(timeZone: string): boolean {
   return /^[a-z]/i.test(timeZone)
 }
 
-export const locationInputSchema = z.object({
-  name: createRequiredTextSchema('A name', MAX_NAME_LENGTH),
-  address: createRequiredTextSchema('An address', MAX_ADDRESS_LENGTH),
-  phone: phoneTextSchema,
-  timeZone: z
-    .string()
-    .refine(isTimeZoneName, 'Choose a time zone such as America/New_York.'),
-  modes: createSetSchema(z.enum(MODES)).min(
-    1,
-    'Choose at least one way to order.',
-  ),
-  hours: z
-    .array(hoursRangeSchema)
-    .max(MAX_HOURS_RANGES, `A week holds up to ${MAX_HOURS_RANGES} ranges.`),
-  taxRate: taxRateSchema,
-  accepting: z.boolean().optional(),
-})
-export type LocationInput = z.infer<typeof locationInputSchema>
+/** `country` is the default for a phone number without a country code. */
+export function createLocationInputSchema(country: CountryCode) {
+  return z.object({
+    name: createRequiredTextSchema('A name', MAX_NAME_LENGTH),
+    address: createRequiredTextSchema('An address', MAX_ADDRESS_LENGTH),
+    phone: createPhoneSchema(country),
+    timeZone: z
+      .string()
+      .refine(isTimeZoneName, 'Choose a time zone such as America/New_York.'),
+    modes: createSetSchema(z.enum(MODES)).min(
+      1,
+      'Choose at least one way to order.',
+    ),
+    hours: z
+      .array(hoursRangeSchema)
+      .max(MAX_HOURS_RANGES, `A week holds up to ${MAX_HOURS_RANGES} ranges.`),
+    taxRate: taxRateSchema,
+    copyMenuFromId: idSchema
+      .optional()
+      .describe('A location whose items the new one serves too'),
+  })
+}
+export type LocationInput = z.infer<
+  ReturnType<typeof createLocationInputSchema>
+>
 
-export const locationUpdateSchema = locationInputSchema
-  .partial()
-  .extend({ version: versionSchema })
-export type LocationUpdate = z.infer<typeof locationUpdateSchema>
+export function createLocationUpdateSchema(country: CountryCode) {
+  return createLocationInputSchema(country)
+    .omit({ copyMenuFromId: true })
+    .extend({ accepting: z.boolean(), version: versionSchema })
+    .partial()
+}
+export type LocationUpdate = z.infer<
+  ReturnType<typeof createLocationUpdateSchema>
+>

@@ -1,0 +1,40 @@
+import type { FastifyRequest } from 'fastify'
+
+import { recordAuditEntry } from '../audit/record-entry'
+import type { ServerContext } from '../context'
+import type { Transaction } from '../database/database'
+import { getStaff } from '../http/guards'
+import { publishLiveEvent } from '../live/events'
+
+export interface CatalogEditor {
+  transaction: Transaction
+  recordAudit(entry: {
+    action: string
+    subjectId: string
+    summary: string
+  }): Promise<void>
+}
+
+/** Runs `edit` in a transaction as the request's staff member, then notifies clients. */
+export function editCatalog<Result>(
+  { database, clock }: ServerContext,
+  request: Pick<FastifyRequest, 'staff'>,
+  edit: (editor: CatalogEditor) => Promise<Result>,
+): Promise<Result> {
+  const staffId = getStaff(request).id
+  return database.transaction().execute(async (transaction) => {
+    // Edits run one at a time, so what `edit` reads holds until it commits.
+    await transaction
+      .selectFrom('catalogRevision')
+      .selectAll()
+      .forUpdate()
+      .execute()
+    const result = await edit({
+      transaction,
+      recordAudit: (entry) =>
+        recordAuditEntry(transaction, { ...entry, staffId }, clock.now()),
+    })
+    await publishLiveEvent(transaction, { type: 'catalog' })
+    return result
+  })
+}

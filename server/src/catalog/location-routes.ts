@@ -1,0 +1,76 @@
+import { idParamsSchema } from '@second-steep/domain/contracts/common'
+import { staffLocationSchema } from '@second-steep/domain/contracts/staff/catalog'
+import {
+  createLocationInputSchema,
+  createLocationUpdateSchema,
+} from '@second-steep/domain/contracts/staff/location-input'
+import * as z from 'zod'
+
+import type { ServerContext } from '../context'
+import type { App } from '../http/app'
+import { getStaff } from '../http/guards'
+import { Refusal } from '../http/refusal'
+import { editCatalog } from './edit-catalog'
+import { createLocation, hasSettingsChange, updateLocation } from './locations'
+import { getRecordById } from './records'
+import { listLocations } from './snapshot'
+
+export function registerLocationRoutes(app: App, context: ServerContext): void {
+  const { catalog, clock, settings } = context
+  const loadLocations = async () =>
+    listLocations(await catalog.getSnapshot(), clock.now())
+
+  app.get(
+    '/staff/locations',
+    {
+      schema: {
+        summary: 'List the locations with their versions',
+        response: { 200: z.array(staffLocationSchema) },
+      },
+    },
+    loadLocations,
+  )
+
+  app.post(
+    '/staff/locations',
+    {
+      schema: {
+        summary: 'Add a location',
+        body: createLocationInputSchema(settings.CAFE_COUNTRY),
+        response: { 201: staffLocationSchema },
+      },
+    },
+    async (request, reply) => {
+      const id = await editCatalog(context, request, (editor) =>
+        createLocation(editor, request.body),
+      )
+      return reply.status(201).send(getRecordById(await loadLocations(), id))
+    },
+  )
+
+  app.patch(
+    '/staff/locations/:id',
+    {
+      config: { access: 'barista' },
+      schema: {
+        summary: 'Edit a location; a barista may set only `accepting`',
+        params: idParamsSchema,
+        body: createLocationUpdateSchema(settings.CAFE_COUNTRY),
+        response: { 200: staffLocationSchema },
+      },
+    },
+    async (request) => {
+      const { params, body } = request
+      if (hasSettingsChange(body) && getStaff(request).role !== 'owner') {
+        throw new Refusal(
+          'wrongRole',
+          "Only an owner can change a location's settings.",
+        )
+      }
+      await editCatalog(context, request, (editor) =>
+        updateLocation(editor, params.id, body),
+      )
+      return getRecordById(await loadLocations(), params.id)
+    },
+  )
+}

@@ -1,0 +1,74 @@
+import { locationSchema } from '@second-steep/domain/contracts/location'
+import {
+  menuQuerySchema,
+  menuSchema,
+} from '@second-steep/domain/contracts/menu'
+import { rewardSchema } from '@second-steep/domain/contracts/reward'
+import type { FastifyReply } from 'fastify'
+import * as z from 'zod'
+
+import type { ServerContext } from '../context'
+import type { App } from '../http/app'
+import { requireRecord } from './records'
+import { listLocations, type LocationSnapshot } from './snapshot'
+
+/** Fastify sends a Buffer as it is, skipping the response schema. */
+function sendMenu(
+  reply: FastifyReply,
+  { menuJson, menuEtag }: LocationSnapshot,
+) {
+  reply.header('etag', menuEtag).header('cache-control', 'no-cache')
+  // A substring match also covers a list of tags and a proxy's W/ prefix.
+  if (reply.request.headers['if-none-match']?.includes(menuEtag)) {
+    return reply.status(304).send()
+  }
+  return reply.type('application/json; charset=utf-8').send(menuJson)
+}
+
+export function registerPublicCatalogRoutes(
+  app: App,
+  { catalog, clock }: ServerContext,
+): void {
+  app.get(
+    '/locations',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'List the locations',
+        response: { 200: z.array(locationSchema) },
+      },
+    },
+    async () => listLocations(await catalog.getSnapshot(), clock.now()),
+  )
+
+  app.get(
+    '/menu',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "Get a location's menu; 304 for a matching If-None-Match",
+        querystring: menuQuerySchema,
+        response: { 200: menuSchema },
+      },
+    },
+    async ({ query }, reply) => {
+      const { locations } = await catalog.getSnapshot()
+      return sendMenu(
+        reply,
+        requireRecord(locations.get(query.locationId), 'location'),
+      )
+    },
+  )
+
+  app.get(
+    '/rewards',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'List the rewards',
+        response: { 200: z.array(rewardSchema) },
+      },
+    },
+    async () => (await catalog.getSnapshot()).rewards,
+  )
+}

@@ -1,0 +1,80 @@
+import { hash } from 'node:crypto'
+
+import type { Reward } from '@second-steep/domain/contracts/reward'
+import type {
+  StaffLocation,
+  StaffMenu,
+} from '@second-steep/domain/contracts/staff/catalog'
+import { buildLocationMenu } from '@second-steep/domain/location-menu'
+import { buildMenuIndex, type MenuIndex } from '@second-steep/domain/menu-index'
+import { getOpeningState } from '@second-steep/domain/opening-hours'
+
+import { MINUTE_MS } from '../time'
+import type { CatalogRecords } from './load-catalog'
+
+type LocationRow = CatalogRecords['locations'][number]
+
+export interface LocationSnapshot {
+  getLocation(now: Date): StaffLocation
+  menuIndex: MenuIndex
+  menuJson: Buffer
+  menuEtag: string
+}
+
+/** Shared by concurrent requests, so nothing in it may be mutated. */
+export interface CatalogSnapshot {
+  locations: ReadonlyMap<string, LocationSnapshot>
+  rewards: Reward[]
+  staffMenu: StaffMenu
+}
+
+/** getOpeningState is slow, and its result is constant within a minute. */
+function createLocationGetter({ position, ...row }: LocationRow) {
+  let cached: { epochMinute: number; location: StaffLocation } | undefined
+  return (now: Date) => {
+    const epochMinute = Math.floor(now.getTime() / MINUTE_MS)
+    if (cached?.epochMinute !== epochMinute) {
+      cached = {
+        epochMinute,
+        location: { ...row, ...getOpeningState(row, now) },
+      }
+    }
+    return cached.location
+  }
+}
+
+function buildLocationSnapshot(
+  row: LocationRow,
+  staffMenu: StaffMenu,
+): LocationSnapshot {
+  const menu = buildLocationMenu(staffMenu, row.id)
+  const menuJson = Buffer.from(JSON.stringify(menu))
+  return {
+    getLocation: createLocationGetter(row),
+    menuIndex: buildMenuIndex(menu),
+    menuJson,
+    menuEtag: `"${hash('sha256', menuJson, 'base64url')}"`,
+  }
+}
+
+export function buildSnapshot({
+  locations,
+  ...staffMenu
+}: CatalogRecords): CatalogSnapshot {
+  return {
+    locations: new Map(
+      locations.map((row) => [row.id, buildLocationSnapshot(row, staffMenu)]),
+    ),
+    rewards: staffMenu.rewards,
+    staffMenu,
+  }
+}
+
+export function listLocations(
+  snapshot: CatalogSnapshot,
+  now: Date,
+): StaffLocation[] {
+  return [...snapshot.locations.values()].map(({ getLocation }) =>
+    getLocation(now),
+  )
+}
