@@ -11,6 +11,8 @@ const USUAL_ORDERS: DemoOrder[] = [145, 131, 103, 89, 68, 54, 33, 21, 8].map(
   }),
 )
 
+export const SAM_CARD = { brand: 'Visa', last4: '4821', expMonth: 8 }
+
 /** These orders earn 1,640 coins and spend 1,450; this gift leaves 120. */
 export const SAM_GIFT = { amount: 70, message: 'Your next matcha is on me' }
 

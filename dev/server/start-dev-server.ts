@@ -14,6 +14,7 @@ import {
   listenOnPort,
   startServer,
 } from '../../server/src/start-server'
+import { seedDemoCafe } from '../demo/seed'
 import { buildConsole } from './console/build-console'
 import { DEV_ENVIRONMENT } from './dev-environment'
 import { FaultSwitch } from './fault-switch'
@@ -46,7 +47,7 @@ async function seedIfEmpty(context: ServerContext) {
     .selectFrom('locations')
     .select('id')
     .executeTakeFirst()
-  if (!location) return
+  if (!location) await seedDemoCafe(context)
 }
 
 /** Creates, migrates and seeds the database, then starts the API and the console. */
