@@ -1,48 +1,5 @@
-import { networkInterfaces } from 'node:os'
+import { exitWithError } from '../../server/src/startup-error'
+import { startDevServerFromEnvironment } from './start-from-environment'
 
-import * as z from 'zod'
-
-import { parseEnvironment, portSchema } from '../../server/src/settings'
-import { closeOnSignal } from '../../server/src/shutdown'
-import { exitWithError, StartupError } from '../../server/src/startup-error'
-import { getDatabaseUrl } from './local-database'
-import { startDevServer } from './start-dev-server'
-
-const environmentSchema = z.object({
-  DATABASE_URL: z.string().default(() => getDatabaseUrl('second_steep')),
-  PORT: portSchema.default(4000),
-  DEV_CONSOLE_PORT: portSchema.default(4001),
-})
-
-function getLanAddress(): string {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)
-  if (!lanInterface) {
-    throw new StartupError(
-      '--lan found no network. Connect to one, or leave the flag out.',
-    )
-  }
-  return lanInterface.address
-}
-
-async function main() {
-  const environment = parseEnvironment(environmentSchema, process.env)
-  const isLan = process.argv.includes('--lan')
-  const server = await startDevServer({
-    databaseUrl: environment.DATABASE_URL,
-    port: environment.PORT,
-    consolePort: environment.DEV_CONSOLE_PORT,
-    host: isLan ? '0.0.0.0' : '127.0.0.1',
-    publicHost: isLan ? getLanAddress() : 'localhost',
-  })
-  closeOnSignal(server.close)
-  server.standIns.sms.on('message', ({ phone, code }) =>
-    console.log(`Sign-in code for ${phone}: ${code}`),
-  )
-  console.log(
-    `API          ${server.apiUrl}\nDev console  ${server.consoleUrl}`,
-  )
-}
-
-await main().catch(exitWithError)
+const server = await startDevServerFromEnvironment().catch(exitWithError)
+console.log(`API          ${server.apiUrl}\nDev console  ${server.consoleUrl}`)

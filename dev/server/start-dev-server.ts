@@ -1,5 +1,3 @@
-import fastify from 'fastify'
-
 import { buildServer } from '../../server/src/build-server'
 import { createContext, type ServerContext } from '../../server/src/context'
 import { migrateDatabase } from '../../server/src/database/migrate'
@@ -9,17 +7,14 @@ import {
   parseEnvironment,
   settingsSchema,
 } from '../../server/src/settings'
-import {
-  type ListenAddress,
-  listenOnPort,
-  startServer,
-} from '../../server/src/start-server'
+import { listenOnPort, startServer } from '../../server/src/start-server'
 import { seedDemoCafe } from '../demo/seed'
 import { buildConsole } from './console/build-console'
 import { DEV_ENVIRONMENT } from './dev-environment'
 import { FaultSwitch } from './fault-switch'
 import { createDatabaseIfMissing } from './local-database'
 import { createPassSettings } from './pass-certificates'
+import { resolvePort } from './resolve-port'
 import { createStandIns } from './stand-ins/stand-ins'
 
 interface DevServerOptions {
@@ -36,12 +31,6 @@ interface DevServerOptions {
   environment?: Environment
 }
 
-/** PUBLIC_URL contains the port, so it is resolved before the server is built. */
-async function resolvePort(address: ListenAddress): Promise<number> {
-  const probe = fastify()
-  return listenOnPort(probe, address, 'PORT').finally(() => probe.close())
-}
-
 async function seedIfEmpty(context: ServerContext) {
   const location = await context.database
     .selectFrom('locations')
@@ -53,7 +42,8 @@ async function seedIfEmpty(context: ServerContext) {
 /** Creates, migrates and seeds the database, then starts the API and the console. */
 export async function startDevServer(options: DevServerOptions) {
   const { databaseUrl, host = '127.0.0.1', publicHost = host } = options
-  const port = await resolvePort({ host, port: options.port })
+  // PUBLIC_URL contains the port, so it is resolved before the server is built.
+  const port = await resolvePort({ host, port: options.port }, 'PORT')
   const settings = parseEnvironment(settingsSchema, {
     ...DEV_ENVIRONMENT,
     ...createPassSettings(),
