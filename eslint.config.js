@@ -62,6 +62,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['**/*.d.ts'],
+    // Declaration merging extends an interface without adding members.
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
+  {
+    files: ['test/**'],
+    // Playwright reads a fixture's dependencies from its object pattern.
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ['backoffice/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },

@@ -1,0 +1,23 @@
+import type { AppServices } from '@/services/app-services'
+
+import { apiUrl } from './dev-urls'
+import { cardEntry } from './stand-ins/card-entry'
+import { pushChannel } from './stand-ins/push-channel'
+import {
+  crashReporter,
+  linkOpener,
+  screenBrightness,
+  shareSheet,
+} from './stand-ins/system-services'
+import { tokenStore } from './stand-ins/token-store'
+
+export const devServices: AppServices = {
+  apiUrl,
+  tokenStore,
+  pushChannel,
+  cardEntry,
+  screenBrightness,
+  shareSheet,
+  linkOpener,
+  crashReporter,
+}

@@ -1,0 +1,31 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { type PropsWithChildren, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { usePalette } from '@/providers/palette-provider'
+
+import { linkingOptions } from './linking'
+
+export function NavigationRoot({ children }: PropsWithChildren) {
+  const { t } = useTranslation()
+  const palette = usePalette()
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: palette.page },
+    }),
+    [palette],
+  )
+
+  return (
+    <NavigationContainer
+      linking={linkingOptions}
+      theme={theme}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      {/* Inside the container, so that sheet content can navigate. */}
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/layout/stack-screen'
+
+export function GiftListScreen() {
+  return <StackScreen title="GiftList" />
+}

@@ -1,0 +1,45 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { LinearGradient } from 'expo-linear-gradient'
+import { StyleSheet, View } from 'react-native'
+
+import { useScreenInsets } from '@/hooks/use-screen-insets'
+import { playTapHaptic } from '@/lib/feedback'
+import { usePalette } from '@/providers/palette-provider'
+
+import { BagButton } from './bag-button'
+import { TabPill } from './tab-pill'
+
+const styles = StyleSheet.create({
+  bar: { pointerEvents: 'box-none' },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+})
+
+export function FloatingTabs({ state, navigation }: BottomTabBarProps) {
+  const insets = useScreenInsets()
+  const { page: pageColor } = usePalette()
+
+  function selectTab(name: string, index: number) {
+    playTapHaptic()
+    // useScrollToTop listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    })
+    if (index !== state.index) navigation.navigate(name)
+  }
+
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 flex-row gap-2 px-3 pt-6"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <LinearGradient
+        colors={[`${pageColor}00`, `${pageColor}E6`, pageColor]}
+        style={styles.fade}
+      />
+      <TabPill selectedIndex={state.index} onSelect={selectTab} />
+      <BagButton />
+    </View>
+  )
+}

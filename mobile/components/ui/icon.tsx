@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons'
+import type { ColorName } from '@second-steep/domain/theme'
+
+import { usePalette } from '@/providers/palette-provider'
+
+export type IconName = keyof typeof Ionicons.glyphMap
+
+interface Props {
+  name: IconName
+  size?: number
+  tone?: ColorName
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, tone = 'ink' }: Props) {
+  const palette = usePalette()
+  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />
+}

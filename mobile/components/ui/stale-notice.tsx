@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+
+import { useIsOnline } from '@/hooks/use-is-online'
+import { formatDayAndTime } from '@/lib/format-time'
+
+import { Notice } from './notice'
+
+interface Props {
+  query: { isRefetchError: boolean; dataUpdatedAt: number }
+}
+
+/** Marks cached data while the API is unreachable or its refetch has failed. */
+export function StaleNotice({ query }: Props) {
+  const { t } = useTranslation()
+  const isOnline = useIsOnline()
+  if (isOnline && !query.isRefetchError) return null
+  return (
+    <Notice
+      icon="cloud-offline"
+      title={t(isOnline ? 'stale.title' : 'problem.offlineTitle')}
+      message={t('stale.updated', {
+        when: formatDayAndTime(query.dataUpdatedAt),
+      })}
+    />
+  )
+}

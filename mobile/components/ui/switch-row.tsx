@@ -1,0 +1,50 @@
+import { Switch, View } from 'react-native'
+
+import { usePalette } from '@/providers/palette-provider'
+
+import { AppText } from './app-text'
+
+interface Props {
+  label: string
+  detail?: string
+  isOn: boolean
+  onChange(isOn: boolean): void
+  isDisabled?: boolean
+}
+
+export function SwitchRow({
+  label,
+  detail,
+  isOn,
+  onChange,
+  isDisabled,
+}: Props) {
+  const palette = usePalette()
+  // React Native for Web reads the "on" thumb colour from a separate prop.
+  const thumbColors = {
+    thumbColor: palette['on-matcha'],
+    activeThumbColor: palette['on-matcha'],
+  }
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <View className="flex-1">
+        <AppText size="row" weight="medium">
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText size="secondary" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        trackColor={{ false: palette.outline, true: palette.accent }}
+        {...thumbColors}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+const path = require('node:path')
+
+const { getDefaultConfig } = require('expo/metro-config')
+const { withNativeWind } = require('nativewind/metro')
+
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot)
+
+  // Inline requires defer each module until first use, which shortens launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  })
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(projectRoot, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  })
+}

@@ -1,0 +1,9 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+/** Has VoiceOver and TalkBack read `message` when it appears or changes. */
+export function useAnnouncement(message: string | undefined) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+}

@@ -1,0 +1,33 @@
+import dayjs from 'dayjs'
+import { t } from 'i18next'
+
+import { getServerNowMs } from './server-clock'
+
+type Timestamp = string | number
+
+/** "8:12 AM" */
+export function formatClockTime(timestamp: Timestamp): string {
+  return dayjs(timestamp).format('h:mm A')
+}
+
+/** "Today", "Yesterday", "Mon, Jan 4", or "Dec 29, 2026" in another year. */
+export function formatDay(timestamp: Timestamp): string {
+  const date = dayjs(timestamp)
+  const now = dayjs(getServerNowMs())
+  if (date.isSame(now, 'day')) return t('day.today')
+  if (date.isSame(now.subtract(1, 'day'), 'day')) return t('day.yesterday')
+  return date.format(date.isSame(now, 'year') ? 'ddd, MMM D' : 'MMM D, YYYY')
+}
+
+/** "Today, 8:12 AM" */
+export function formatDayAndTime(timestamp: Timestamp): string {
+  return `${formatDay(timestamp)}, ${formatClockTime(timestamp)}`
+}
+
+/** "January", or "December 2026" in another year. */
+export function formatMonth(timestamp: Timestamp): string {
+  const date = dayjs(timestamp)
+  return date.format(
+    date.isSame(getServerNowMs(), 'year') ? 'MMMM' : 'MMMM YYYY',
+  )
+}

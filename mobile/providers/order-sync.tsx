@@ -1,0 +1,3 @@
+export function OrderSync() {
+  return null
+}

@@ -1,0 +1,9 @@
+/** Collects payment details for the processor; the app sees only a token. */
+export interface CardEntry {
+  isWalletAvailable(): Promise<boolean>
+  /** Resolves to a single-use token, or to null when the user cancels. */
+  requestToken(request: {
+    method: 'card' | 'wallet'
+    amountCents: number
+  }): Promise<string | null>
+}

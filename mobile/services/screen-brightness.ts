@@ -1,0 +1,4 @@
+export interface ScreenBrightness {
+  maximizeBrightness(): Promise<void>
+  restoreBrightness(): Promise<void>
+}
