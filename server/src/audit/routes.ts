@@ -7,6 +7,7 @@ import {
 import type { ServerContext } from '../context'
 import { selectPage } from '../database/paging'
 import type { App } from '../http/app'
+import { getMemberLabel } from '../order-search/staff-orders'
 
 export function registerAuditRoutes(
   app: App,
@@ -21,19 +22,28 @@ export function registerAuditRoutes(
         response: { 200: createPageSchema(auditEntrySchema) },
       },
     },
-    ({ query: { staffId, cursor } }) => {
+    async ({ query: { staffId, cursor } }) => {
       let query = database
         .selectFrom('auditEntries')
         .innerJoin('staffAccounts', 'staffAccounts.id', 'auditEntries.staffId')
+        .leftJoin('users', 'users.id', 'auditEntries.subjectId')
+        .select(['users.id as memberId', 'users.name', 'users.phone'])
         .select([
           'auditEntries.id',
-          'name as staffName',
+          'staffAccounts.name as staffName',
           'action',
           'summary',
           'auditEntries.createdAt',
         ])
       if (staffId) query = query.where('staffId', '=', staffId)
-      return selectPage(query, 'auditEntries', cursor)
+      const page = await selectPage(query, 'auditEntries', cursor)
+      const items = page.items.map((entry) => ({
+        ...entry,
+        // Joined, not stored in `summary`, so deleting an account removes it.
+        memberName: entry.memberId && getMemberLabel(entry),
+        createdAt: entry.createdAt.toISOString(),
+      }))
+      return { ...page, items }
     },
   )
 }

@@ -2,12 +2,14 @@ import { Logger as WorkerLogger, runMigrations } from 'graphile-worker'
 import { Kysely, Migrator, PostgresDialect } from 'kysely'
 import type { Logger } from 'pino'
 
+import { StartupError } from '../startup-error'
 import { createPool } from './database'
 import * as accounts from './migrations/001-accounts'
 import * as catalog from './migrations/002-catalog'
 import * as staff from './migrations/003-staff'
 import * as giftsAndReferrals from './migrations/004-gifts-and-referrals'
 import * as ordersAndLedger from './migrations/005-orders-and-ledger'
+import * as staffIndexes from './migrations/006-staff-indexes'
 
 // Imported statically, because the bundled server has no directory to list.
 const MIGRATIONS = {
@@ -16,6 +18,7 @@ const MIGRATIONS = {
   '003-staff': staff,
   '004-gifts-and-referrals': giftsAndReferrals,
   '005-orders-and-ledger': ordersAndLedger,
+  '006-staff-indexes': staffIndexes,
 }
 
 /** Applies pending migrations. Concurrent callers wait on an advisory lock. */
@@ -24,7 +27,13 @@ export async function migrateDatabase(
   logger: Logger,
 ): Promise<void> {
   const pool = createPool(databaseUrl, 3, logger)
-  const lockClient = await pool.connect()
+  const lockClient = await pool
+    .connect()
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new StartupError(
+        `Cannot connect to the database (${error.message || error.code}). Check DATABASE_URL, and that PostgreSQL is running.`,
+      )
+    })
   try {
     await lockClient.query("select pg_advisory_lock(hashtext('migrations'))")
     await runMigrations({

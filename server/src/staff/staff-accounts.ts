@@ -50,7 +50,7 @@ export async function createStaffAccount(
     )
 }
 
-export function hasActiveOwner(accounts: StaffAccount[]): boolean {
+function hasActiveOwner(accounts: StaffAccount[]): boolean {
   return accounts.some(
     ({ role, isDisabled }) => role === 'owner' && !isDisabled,
   )

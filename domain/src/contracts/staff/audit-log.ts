@@ -11,6 +11,8 @@ export const auditEntrySchema = z.object({
   staffName: z.string(),
   action: z.string(),
   summary: z.string(),
+  memberId: idSchema.nullable().describe('The member whose coins changed'),
+  memberName: z.string().nullable(),
   createdAt: timestampSchema,
 })
 export type AuditEntry = z.infer<typeof auditEntrySchema>

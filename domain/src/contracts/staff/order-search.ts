@@ -12,6 +12,7 @@ import { calendarDaySchema } from './report'
 export const staffOrderSchema = orderSchema.extend({
   memberName: z.string().describe("The name, else the phone's last digits"),
   memberPhone: z.string().nullable().describe('Formatted for display'),
+  refundFailure: z.string().nullable().describe("The processor's message"),
 })
 export type StaffOrder = z.infer<typeof staffOrderSchema>
 

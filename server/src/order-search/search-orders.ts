@@ -1,0 +1,83 @@
+import type {
+  OrderSearch,
+  OrderSearchResult,
+} from '@second-steep/domain/contracts/staff/order-search'
+import type { CountryCode } from '@second-steep/domain/phone'
+import { foldText } from '@second-steep/domain/text'
+import { sql } from 'kysely'
+
+import type { ServerContext } from '../context'
+import { parseMemberIdentifier } from '../counter/member-identifier'
+import type { Database } from '../database/database'
+import { selectPage } from '../database/paging'
+import { isInDayRange } from '../reports/day-range'
+import {
+  selectStaffOrders,
+  type StaffOrderQuery,
+  toStaffOrder,
+} from './staff-orders'
+
+const ORDER_NUMBER = /^(?:order)?[\s#]*(\d{1,6})$/
+
+function filterByText(
+  query: StaffOrderQuery,
+  text: string,
+  country: CountryCode,
+): StaffOrderQuery {
+  const foldedText = foldText(text).trim()
+  const orderNumber = ORDER_NUMBER.exec(foldedText)?.[1]
+  if (orderNumber) return query.where('number', '=', Number(orderNumber))
+
+  const identifier = parseMemberIdentifier(text, country)
+  if (identifier) return query.where((eb) => eb.or(identifier))
+
+  const wordMatches = foldedText
+    .split(/\s+/)
+    .map(
+      (word) => sql<boolean>`users.search_name like ${toContainsPattern(word)}`,
+    )
+  return query.where((eb) => eb.and(wordMatches))
+}
+
+function toContainsPattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`
+}
+
+async function countFailedRefunds(database: Database): Promise<number> {
+  const { count } = await database
+    .selectFrom('refunds')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('status', '=', 'failed')
+    .executeTakeFirstOrThrow()
+  return Number(count)
+}
+
+export async function searchOrders(
+  { database, settings }: ServerContext,
+  { text, day, locationId, memberId, filter, cursor }: OrderSearch,
+): Promise<OrderSearchResult> {
+  const { CAFE_COUNTRY: country, CAFE_TIME_ZONE: timeZone } = settings
+  let query = selectStaffOrders(database).where(
+    'paymentStatus',
+    '<>',
+    'declined',
+  )
+  if (text) query = filterByText(query, text, country)
+  if (day)
+    query = query.where(
+      isInDayRange('orders.createdAt', { from: day, to: day, timeZone }),
+    )
+  if (locationId) query = query.where('locationId', '=', locationId)
+  if (memberId) query = query.where('userId', '=', memberId)
+  if (filter === 'refunds')
+    query = query.where('refunds.orderId', 'is not', null)
+  if (filter === 'failedRefunds')
+    query = query.where('refunds.status', '=', 'failed')
+
+  const [page, failedRefundCount] = await Promise.all([
+    selectPage(query, 'orders', cursor),
+    countFailedRefunds(database),
+  ])
+  const items = page.items.map((row) => toStaffOrder(row, country))
+  return { ...page, items, failedRefundCount }
+}
