@@ -14,6 +14,13 @@ const staffRoutes = [
     },
   },
   {
+    path: 'orders',
+    lazy: {
+      Component: async () =>
+        (await import('./features/orders/orders-page')).OrdersPage,
+    },
+  },
+  {
     path: 'menu/*',
     lazy: {
       Component: async () =>

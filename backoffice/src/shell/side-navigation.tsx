@@ -34,7 +34,7 @@ const ITEM_CLASSES =
   'pressable relative flex h-[60px] shrink-0 flex-col items-center justify-center gap-1 rounded-card text-xs font-semibold text-on-matcha-muted hover:bg-matcha-fill hover:text-on-matcha focus-visible:outline-on-matcha-accent aria-[current=page]:bg-accent aria-[current=page]:text-on-accent xl:h-12 xl:flex-row xl:justify-start xl:gap-3 xl:rounded-full xl:px-4 xl:text-[15px]'
 
 /** An icon rail on a tablet, and a full sidebar from 1280 px. */
-export function SideNavigation() {
+export function SideNavigation({ newOrderCount }: { newOrderCount: number }) {
   const { staff, isOwner } = useShell()
   const signOut = useSignOut()
 
@@ -54,6 +54,12 @@ export function SideNavigation() {
           <NavLink key={path} to={path} className={ITEM_CLASSES}>
             <Icon aria-hidden size={22} />
             {label}
+            {path === '/kitchen' && newOrderCount > 0 && (
+              <span className="absolute right-1 top-1 grid h-6 min-w-6 place-items-center rounded-full bg-on-matcha px-1.5 text-xs font-bold text-matcha xl:right-3 xl:top-3">
+                {newOrderCount}
+                <span className="sr-only"> new</span>
+              </span>
+            )}
           </NavLink>
         ))}
       </nav>

@@ -12,14 +12,16 @@ import {
   SESSION_KEY,
 } from '../api/query-client'
 
-function invalidateQueries(queryKey?: string[]): void {
-  void queryClient.invalidateQueries({ queryKey })
+async function refetchQueries(queryKey?: string[]): Promise<void> {
+  // Invalidation alone reuses a first fetch that began before the change.
+  await queryClient.cancelQueries({ queryKey })
+  await queryClient.invalidateQueries({ queryKey })
 }
 
 function handleLiveMessage({ type }: LiveMessage): void {
-  if (type === 'resync') invalidateQueries()
-  if (type === 'catalog') invalidateQueries(CATALOG_KEY)
-  if (type === 'order') invalidateQueries(ORDERS_KEY)
+  if (type === 'resync') void refetchQueries()
+  if (type === 'catalog') void refetchQueries(CATALOG_KEY)
+  if (type === 'order') void refetchQueries(ORDERS_KEY)
 }
 
 /** Connects to `/staff/live` and returns the function that disconnects. */
@@ -46,7 +48,6 @@ function openLiveConnection(setIsOffline: (isOffline: boolean) => void) {
   function handleOpen() {
     setIsOffline(false)
     restartSilenceTimer()
-    invalidateQueries()
   }
 
   function handleMessage({ data }: MessageEvent<string>) {
@@ -56,8 +57,8 @@ function openLiveConnection(setIsOffline: (isOffline: boolean) => void) {
 
   function handleClose() {
     setIsOffline(true)
-    // The server also closes the socket when the session is revoked.
-    invalidateQueries(SESSION_KEY)
+    // An expired session fails the handshake, which looks the same as an outage.
+    void queryClient.invalidateQueries({ queryKey: SESSION_KEY })
   }
 
   socket.addEventListener('open', handleOpen, listenerOptions)

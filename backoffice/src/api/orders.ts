@@ -1,0 +1,73 @@
+import type { Order } from '@second-steep/domain/contracts/order'
+import type {
+  OrderSearch,
+  OrderSearchResult,
+  StaffOrder,
+} from '@second-steep/domain/contracts/staff/order-search'
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query'
+
+import { api, fetchJson } from './client'
+import { ORDERS_KEY, queryClient } from './query-client'
+
+const BOARD_KEY = [...ORDERS_KEY, 'board']
+// Covers the time that the live connection takes to notice an outage.
+const BOARD_POLL_INTERVAL_MS = 15_000
+
+export type OrderAction =
+  | { type: 'prepare'; prepMinutes: number; expectedStatus: Order['status'] }
+  | { type: 'ready' | 'complete' }
+  | { type: 'cancel' | 'refund'; reason: string }
+
+export function useBoardQuery(locationId: string | undefined) {
+  return useQuery({
+    queryKey: [...BOARD_KEY, locationId],
+    queryFn: locationId
+      ? () => fetchJson<StaffOrder[]>('/staff/board', { locationId })
+      : skipToken,
+    refetchInterval: BOARD_POLL_INTERVAL_MS,
+    refetchIntervalInBackground: true,
+  })
+}
+
+export function useOrderSearchQuery(search: OrderSearch) {
+  return useInfiniteQuery({
+    queryKey: [...ORDERS_KEY, 'search', search],
+    queryFn: ({ pageParam: cursor }) =>
+      fetchJson<OrderSearchResult>('/staff/orders', { ...search, cursor }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  })
+}
+
+export function useOrderQuery(orderId: string) {
+  return useQuery({
+    queryKey: [...ORDERS_KEY, 'detail', orderId],
+    queryFn: () => fetchJson<StaffOrder>(`/staff/orders/${orderId}`),
+  })
+}
+
+export function useOrderAction(orderId: string) {
+  return useMutation({
+    mutationFn: ({ type, ...body }: OrderAction) =>
+      api.post<Order>(`/staff/orders/${orderId}/${type}`, body),
+    onSuccess: ({ data: updatedOrder }) => {
+      queryClient.setQueriesData<StaffOrder[]>(
+        { queryKey: BOARD_KEY },
+        (orders) =>
+          orders?.map((order) =>
+            order.id === orderId ? { ...order, ...updatedOrder } : order,
+          ),
+      )
+    },
+    onSettled: () => {
+      void queryClient.invalidateQueries({ queryKey: ORDERS_KEY })
+    },
+  })
+}
