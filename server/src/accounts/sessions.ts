@@ -1,9 +1,26 @@
-import type { ServerContext } from '../context'
-import { hashSessionToken } from '../http/session-token'
-import type { UserRow } from './tables'
+import type { NotNull } from 'kysely'
 
-export interface SignedInMember extends UserRow {
+import type { ServerContext } from '../context'
+import type { Database, Transaction } from '../database/database'
+import { createSessionToken, hashSessionToken } from '../http/session-token'
+import type { MemberRow } from './tables'
+
+export interface SignedInMember extends MemberRow {
   sessionTokenHash: string
+}
+
+/** Returns the bearer token, of which only a hash is stored. */
+export async function createSession(
+  transaction: Transaction,
+  userId: string,
+  createdAt: Date,
+): Promise<string> {
+  const token = createSessionToken()
+  await transaction
+    .insertInto('memberSessions')
+    .values({ tokenHash: hashSessionToken(token), userId, createdAt })
+    .execute()
+  return token
 }
 
 export function findMemberByToken(
@@ -16,5 +33,23 @@ export function findMemberByToken(
     .selectAll('users')
     .select('tokenHash as sessionTokenHash')
     .where('tokenHash', '=', hashSessionToken(token))
+    .$narrowType<{ phone: NotNull }>()
     .executeTakeFirst()
+}
+
+export async function signOut(
+  database: Database,
+  member: SignedInMember,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('users')
+      .set({ pushToken: null, pushPlatform: null })
+      .where('id', '=', member.id)
+      .execute()
+    await transaction
+      .deleteFrom('memberSessions')
+      .where('tokenHash', '=', member.sessionTokenHash)
+      .execute()
+  })
 }

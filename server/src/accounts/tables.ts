@@ -8,6 +8,8 @@ interface UsersTable {
   id: Generated<string>
   phone: string | null
   name: string | null
+  /** `foldText(name)`, for the staff's order search. */
+  searchName: string | null
   memberCode: string
   referralCode: string
   referredBy: string | null
@@ -21,6 +23,9 @@ interface UsersTable {
 }
 export type UserRow = Selectable<UsersTable>
 
+/** A user whose account is not deleted. */
+export type MemberRow = UserRow & { phone: string }
+
 interface MemberSessionsTable {
   tokenHash: string
   userId: string
@@ -32,6 +37,7 @@ interface SignInCodesTable {
   phoneHash: string
   addressHash: string
   codeHash: string
+  deliveryFailed: Generated<boolean>
   wrongAttemptCount: Generated<number>
   createdAt: Date
   expiresAt: Date
@@ -42,4 +48,5 @@ export interface AccountTables {
   users: UsersTable
   memberSessions: MemberSessionsTable
   signInCodes: SignInCodesTable
+  signInFailures: { id: Generated<string>; phoneHash: string; createdAt: Date }
 }

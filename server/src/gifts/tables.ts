@@ -1,5 +1,5 @@
 import type { Gift } from '@second-steep/domain/contracts/gift'
-import type { Generated } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 
 export interface GiftTables {
   gifts: {
@@ -14,5 +14,9 @@ export interface GiftTables {
     createdAt: Date
     claimedAt: Date | null
     expiresAt: Date | null
+    /** When the recipient dismissed the greeting on Home. */
+    seenAt: Date | null
   }
 }
+
+export type GiftRow = Selectable<GiftTables['gifts']>

@@ -15,12 +15,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       claimed_at timestamptz(3),
       expires_at timestamptz(3),
+      seen_at timestamptz(3),
       unique (from_user_id, idempotency_key),
+      check ((status in ('sent', 'claimed')) = (to_user_id is not null)),
       check (status <> 'held' or (to_phone is not null and expires_at is not null))
     );
     create index on gifts (from_user_id, created_at, id);
     create index on gifts (to_user_id, created_at, id);
-    create index on gifts (to_phone) where status = 'held';
+    create index on gifts (to_phone);
     create index on gifts (expires_at) where status = 'held';
 
     create table referrals (
