@@ -22,4 +22,8 @@ export const queryKeys = {
   history: ['member', 'orders', 'history'],
   filteredHistory: ['member', 'orders', 'filtered'],
   usuals: ['member', 'orders', 'usuals'],
+  orderByKey: ['member', 'orders', 'by-key'],
+
+  pushPermission: ['device', 'push-permission'],
+  walletAvailability: ['device', 'wallet-availability'],
 } as const

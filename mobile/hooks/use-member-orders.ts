@@ -1,5 +1,6 @@
 import type { Page } from '@second-steep/domain/contracts/common'
 import type { Order } from '@second-steep/domain/contracts/order'
+import { isActiveStatus } from '@second-steep/domain/order-status'
 import {
   type InfiniteData,
   type QueryClient,
@@ -34,25 +35,29 @@ function findListedOrder(queryClient: QueryClient, orderId: string) {
 }
 
 /** Paints from a cached list at once, so an order also opens offline. */
-export function useOrderDetail(orderId: string) {
+export function useOrderDetail(orderId: string, pollIntervalMs?: number) {
   const queryClient = useQueryClient()
   return useQuery({
     queryKey: [...queryKeys.order, orderId],
     queryFn: () => fetchOrder(orderId),
     enabled: useIsSignedIn(),
     staleTime: 0,
+    refetchInterval: ({ state: { data: order } }) =>
+      order && isActiveStatus(order.status) && pollIntervalMs,
     initialData: () => findListedOrder(queryClient, orderId)?.order,
     initialDataUpdatedAt: () =>
       findListedOrder(queryClient, orderId)?.updatedAt,
   })
 }
 
-export function useActiveOrders() {
+export function useActiveOrders(pollIntervalMs?: number) {
   return useQuery({
     queryKey: queryKeys.activeOrders,
     queryFn: async () => (await fetchOrderPage({ status: 'active' })).items,
     enabled: useIsSignedIn(),
     refetchOnWindowFocus: 'always',
+    refetchInterval: ({ state: { data: orders = [] } }) =>
+      orders.length > 0 && pollIntervalMs,
   })
 }
 

@@ -7,8 +7,8 @@ import { apiClient, resolveApiUrl } from '@/api/client'
 const HEALTH_PATH = '/health'
 const OFFLINE_PROBE_INTERVAL_MS = 3000
 
-// The client's interceptors record the outcome in onlineManager.
-function probeApi() {
+/** The client's interceptors record the outcome in onlineManager. */
+export function probeApi() {
   apiClient.head(HEALTH_PATH).catch(() => undefined)
 }
 

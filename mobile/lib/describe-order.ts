@@ -35,3 +35,14 @@ export function describeLineChoices(line: {
 export function describeLineName(line: { name: string; qty: number }): string {
   return line.qty > 1 ? `${line.qty} × ${line.name}` : line.name
 }
+
+const MAX_NAMED_LINES = 2
+
+/** "Latte, 2 × Egg Sando and 1 more" */
+export function summarizeLines(
+  lines: readonly { name: string; qty: number }[],
+): string {
+  const names = lines.slice(0, MAX_NAMED_LINES).map(describeLineName).join(', ')
+  const count = lines.length - MAX_NAMED_LINES
+  return count > 0 ? t('history:moreItems', { names, count }) : names
+}

@@ -31,3 +31,8 @@ export function formatMonth(timestamp: Timestamp): string {
     date.isSame(getServerNowMs(), 'year') ? 'MMMM' : 'MMMM YYYY',
   )
 }
+
+/** "Jan 4, 2027, 8:12 AM", for text that is read on a later day. */
+export function formatFullTimestamp(timestamp: Timestamp): string {
+  return dayjs(timestamp).format('MMM D, YYYY, h:mm A')
+}

@@ -10,6 +10,7 @@ import { apiClient } from '@/api/client'
 import { initializeI18n } from '@/i18n/initialize-i18n'
 import type { AppServices } from '@/services/app-services'
 import { useBagStore } from '@/stores/bag.store'
+import { useCheckoutStore } from '@/stores/checkout.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 
 import { monitorAppFocus, monitorConnectivity } from './connectivity'
@@ -40,6 +41,7 @@ export async function launchApp(
     }).catch(reportError),
     persistQueryCache(queryClient).catch(reportError),
     useBagStore.persist.rehydrate(),
+    useCheckoutStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
   ])
   await restoreSession(services, queryClient).catch(reportError)

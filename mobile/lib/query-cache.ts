@@ -20,6 +20,7 @@ const CACHE_FORMAT_VERSION = '1'
 const PERSISTED_KEYS = [
   queryKeys.catalog,
   queryKeys.user,
+  queryKeys.ledger,
   queryKeys.activeOrders,
   queryKeys.history,
   queryKeys.usuals,

@@ -1,5 +1,70 @@
-import { StackScreen } from '@/components/layout/stack-screen'
+import { isActiveStatus } from '@second-steep/domain/order-status'
+import { useTranslation } from 'react-i18next'
 
-export function ReceiptScreen() {
-  return <StackScreen title="Receipt" />
+import type { StackRouteProps } from '@/app/routes'
+import { ReorderButton } from '@/components/history/reorder-button'
+import { StackScreen } from '@/components/layout/stack-screen'
+import { RefundNotice } from '@/components/order/refund-notice'
+import { ReceiptFallback } from '@/components/receipt/receipt-fallback'
+import { ReceiptLine } from '@/components/receipt/receipt-line'
+import { ReceiptSummary } from '@/components/receipt/receipt-summary'
+import { ReceiptTimeline } from '@/components/receipt/receipt-timeline'
+import { ReceiptTotals } from '@/components/receipt/receipt-totals'
+import { Panel } from '@/components/ui/panel'
+import { PillButton } from '@/components/ui/pill-button'
+import { RoundButton } from '@/components/ui/round-button'
+import { StaleNotice } from '@/components/ui/stale-notice'
+import { useOrderDetail } from '@/hooks/use-member-orders'
+import { formatReceiptText } from '@/lib/format-receipt-text'
+import { useServices } from '@/providers/services-context'
+
+export function ReceiptScreen({
+  navigation,
+  route,
+}: StackRouteProps<'Receipt'>) {
+  const { t } = useTranslation('history')
+  const { shareSheet } = useServices()
+  const query = useOrderDetail(route.params.orderId)
+  const order = query.data
+
+  if (!order) {
+    return (
+      <StackScreen title={t('receipt.title')}>
+        <ReceiptFallback error={query.error} onRetry={query.refetch} />
+      </StackScreen>
+    )
+  }
+
+  return (
+    <StackScreen
+      title={t('orderTitle', { number: order.number })}
+      action={
+        <RoundButton
+          icon="share-outline"
+          label={t('receipt.share')}
+          onPress={() => shareSheet.shareText(formatReceiptText(order))}
+        />
+      }
+      footer={<ReorderButton order={order} size="large" />}
+    >
+      <StaleNotice query={query} />
+      <RefundNotice order={order} />
+      <ReceiptSummary order={order} />
+      {isActiveStatus(order.status) && (
+        <PillButton
+          label={t('track')}
+          icon="time-outline"
+          variant="outline"
+          onPress={() => navigation.popTo('Tracking', { orderId: order.id })}
+        />
+      )}
+      <Panel className="gap-4">
+        {order.lines.map((line) => (
+          <ReceiptLine key={line.id} order={order} line={line} />
+        ))}
+      </Panel>
+      <ReceiptTotals order={order} />
+      <ReceiptTimeline order={order} />
+    </StackScreen>
+  )
 }
