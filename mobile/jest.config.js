@@ -1,0 +1,36 @@
+// These packages publish untranspiled or ES module code.
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'jest-expo',
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  '@gorhom',
+  'nativewind',
+  'burnt',
+  'standard-navigation',
+]
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/__tests__/support/empty-stylesheet.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+    ],
+    clearMocks: true,
+  }
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+}
