@@ -1,9 +1,10 @@
 import * as z from 'zod'
 
 import { MODES } from '../fulfilment'
+import { MAX_PREP_MINUTES, MAX_REASON_LENGTH } from '../limits'
 import { REWARD_CLASSES } from '../menu-index'
 import { ORDER_STATUSES } from '../order-status'
-import { idSchema, timestampSchema } from './common'
+import { createRequiredTextSchema, idSchema, timestampSchema } from './common'
 
 const orderLineSchema = z.object({
   id: idSchema,
@@ -72,3 +73,21 @@ export const orderSchema = z.object({
   cancelledAt: timestampSchema.nullable(),
 })
 export type Order = z.infer<typeof orderSchema>
+
+const PREP_TIME_MESSAGE = `Enter a prep time from 1 to ${MAX_PREP_MINUTES} minutes.`
+
+export const prepTimeSchema = z.object({
+  prepMinutes: z
+    .int(PREP_TIME_MESSAGE)
+    .min(1, PREP_TIME_MESSAGE)
+    .max(MAX_PREP_MINUTES, PREP_TIME_MESSAGE),
+  expectedStatus: z
+    .enum(['paid', 'preparing'])
+    .optional()
+    .describe('Refuse the action if the order has left this status'),
+})
+export type PrepTime = z.infer<typeof prepTimeSchema>
+
+export const orderReasonSchema = z.object({
+  reason: createRequiredTextSchema('A reason', MAX_REASON_LENGTH),
+})

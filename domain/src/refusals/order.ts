@@ -15,4 +15,5 @@ export const ORDER_REFUSALS = {
   cardExpired: 409,
   idempotencyKeyReused: 409,
   orderStatusConflict: 409,
+  alreadyRefunded: 409,
 } as const

@@ -6,6 +6,8 @@ import {
 } from 'graphile-worker'
 
 import type { ServerContext } from '../context'
+import { sendOrderPush } from '../orders/send-order-push'
+import { attemptRefund } from '../payments/attempt-refund'
 import type { JobPayloads } from './enqueue-job'
 import { repeatTask } from './repeat-task'
 
@@ -18,7 +20,9 @@ type JobHandlers = {
 }
 
 function getWorkerOptions(context: ServerContext): RunnerOptions {
-  const handlers: Partial<JobHandlers> = {
+  const handlers: JobHandlers = {
+    sendOrderPush: (payload) => sendOrderPush(context, payload),
+    attemptRefund: ({ orderId }) => attemptRefund(context, orderId),
     removeCard: ({ processorToken }) =>
       context.payments.removeCard(processorToken),
   }

@@ -1,6 +1,6 @@
 import type { Order, OrderRefund } from '@second-steep/domain/contracts/order'
 
-import type { Database, Transaction } from '../database/database'
+import type { Database } from '../database/database'
 import { Refusal } from '../http/refusal'
 import type { OrderRow } from './tables'
 
@@ -86,15 +86,13 @@ export async function getOrder(
   return toOrder(row)
 }
 
-/** Lock order: the order first, then its users. */
-export function lockOrder(
-  transaction: Transaction,
-  orderId: string,
-): Promise<OrderRow> {
-  return transaction
-    .selectFrom('orders')
-    .selectAll()
-    .where('id', '=', orderId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createOrderNotFound)
+export function findOrderByKey(
+  database: Database,
+  userId: string,
+  idempotencyKey: string,
+) {
+  return selectOrders(database)
+    .where('orders.userId', '=', userId)
+    .where('orders.idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst()
 }

@@ -1,0 +1,68 @@
+import {
+  canTransition,
+  type OrderStatus,
+} from '@second-steep/domain/order-status'
+import type { Updateable } from 'kysely'
+
+import type { Transaction } from '../database/database'
+import { Refusal } from '../http/refusal'
+import { publishLiveEvent } from '../live/events'
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time'
+import type { OrderRow, OrdersTable } from './tables'
+
+const STATUS_TIMEOUTS_MS: Partial<Record<OrderStatus, number>> = {
+  pendingPayment: 5 * MINUTE_MS,
+  paid: HOUR_MS,
+  ready: HOUR_MS,
+}
+
+const STATUS_DESCRIPTIONS: Record<OrderStatus, string> = {
+  pendingPayment: 'is still waiting for its payment',
+  paid: "hasn't been accepted yet",
+  preparing: 'is being prepared',
+  ready: 'is already ready',
+  completed: 'is already completed',
+  cancelled: 'was already cancelled',
+}
+
+export function getStatusColumns(status: OrderStatus, now: Date) {
+  const timeoutMs = STATUS_TIMEOUTS_MS[status]
+  return {
+    status,
+    statusExpiresAt: timeoutMs ? addMilliseconds(now, timeoutMs) : null,
+  }
+}
+
+/** Tells the loser of two conflicting actions what happened to the order. */
+export function createStatusConflict({ number, status }: OrderRow): Refusal {
+  return new Refusal(
+    'orderStatusConflict',
+    `Order ${number} ${STATUS_DESCRIPTIONS[status]}.`,
+    { status },
+  )
+}
+
+export function publishOrderEvent(
+  transaction: Transaction,
+  { id, userId }: Pick<OrderRow, 'id' | 'userId'>,
+): Promise<void> {
+  return publishLiveEvent(transaction, { type: 'order', orderId: id, userId })
+}
+
+/** `order` must be locked by `transaction`. Throws for an illegal transition. */
+export async function changeOrderStatus(
+  transaction: Transaction,
+  order: OrderRow,
+  changes: Updateable<OrdersTable> & { status: OrderStatus },
+  now: Date,
+): Promise<OrderRow> {
+  if (!canTransition(order.status, changes.status))
+    throw createStatusConflict(order)
+  await publishOrderEvent(transaction, order)
+  return transaction
+    .updateTable('orders')
+    .set({ ...changes, ...getStatusColumns(changes.status, now) })
+    .where('id', '=', order.id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}

@@ -1,0 +1,89 @@
+import type { ServerContext } from '../context'
+import type { OrderRow } from '../orders/tables'
+import type {
+  ChargeOutcome,
+  SaveCardOutcome,
+} from '../services/payment-provider'
+import { getRetryTime } from './retry-schedule'
+import { settleCharge } from './settle-charge'
+import type { PendingCharge } from './tables'
+
+type ChargeProgress = Pick<
+  PendingCharge,
+  'token' | 'shouldSaveCard' | 'savedCard' | 'attemptCount'
+>
+
+/** Derived from the order, so every attempt repeats the same processor key. */
+export function getProcessorKey(
+  orderId: string,
+  operation: 'charge' | 'card',
+): string {
+  return `${orderId}-${operation}`
+}
+
+async function saveCardOnce(
+  { database, payments }: ServerContext,
+  orderId: string,
+  { token, savedCard }: ChargeProgress,
+): Promise<SaveCardOutcome> {
+  if (savedCard) return { status: 'saved', card: savedCard }
+  const outcome = await payments.saveCard(
+    token,
+    getProcessorKey(orderId, 'card'),
+  )
+  if (outcome.status === 'saved') {
+    await database
+      .updateTable('pendingCharges')
+      .set({ savedCard: JSON.stringify(outcome.card) })
+      .where('orderId', '=', orderId)
+      .execute()
+  }
+  return outcome
+}
+
+async function requestCharge(
+  context: ServerContext,
+  order: OrderRow,
+  charge: ChargeProgress,
+): Promise<ChargeOutcome> {
+  let { token } = charge
+  // `token` is single use, so a card to be saved is charged by its saved token.
+  if (charge.shouldSaveCard) {
+    const outcome = await saveCardOnce(context, order.id, charge)
+    if (outcome.status !== 'saved') return outcome
+    token = outcome.card.processorToken
+  }
+  const idempotencyKey = getProcessorKey(order.id, 'charge')
+  return context.payments.charge(
+    order.id,
+    token,
+    idempotencyKey,
+    order.totalCents,
+  )
+}
+
+export async function scheduleChargeRetry(
+  context: ServerContext,
+  orderId: string,
+  attemptCount: number,
+): Promise<void> {
+  await context.database
+    .updateTable('pendingCharges')
+    .set({ nextAttemptAt: getRetryTime(context, attemptCount) })
+    .where('orderId', '=', orderId)
+    .execute()
+}
+
+/** Calls the processor outside any transaction, then records its outcome. */
+export async function attemptCharge(
+  context: ServerContext,
+  order: OrderRow,
+  charge: ChargeProgress,
+): Promise<OrderRow> {
+  const outcome = await requestCharge(context, order, charge)
+  if (outcome.status === 'approved' || outcome.status === 'declined') {
+    return settleCharge(context, order.id, outcome)
+  }
+  await scheduleChargeRetry(context, order.id, charge.attemptCount)
+  return order
+}

@@ -1,0 +1,44 @@
+import type { ServerContext } from '../context'
+import { addMilliseconds, MINUTE_MS } from '../time'
+
+const BATCH_SIZE = 20
+const LEASE_MARGIN_MS = 1000
+const MAX_RETRY_DELAY_MS = MINUTE_MS
+
+/** When an attempt that starts now, of up to two processor calls, has timed out. */
+export function getLeaseExpiry({ clock, settings }: ServerContext): Date {
+  return addMilliseconds(
+    clock.now(),
+    2 * settings.ADAPTER_TIMEOUT_MS + LEASE_MARGIN_MS,
+  )
+}
+
+/** Waits 0, 1, 3, 7, … seconds for an `attemptCount` of 0, 1, 2, 3, … */
+export function getRetryTime(
+  { clock }: ServerContext,
+  attemptCount: number,
+): Date {
+  const delayMs = Math.min((2 ** attemptCount - 1) * 1000, MAX_RETRY_DELAY_MS)
+  return addMilliseconds(clock.now(), delayMs)
+}
+
+/**
+ * Runs `attempt` for each due row, BATCH_SIZE at a time. A failure is logged,
+ * and that row is due again when its lease expires.
+ */
+export async function attemptInBatches(
+  context: ServerContext,
+  dueRows: { orderId: string }[],
+  attempt: (context: ServerContext, orderId: string) => Promise<void>,
+): Promise<void> {
+  for (let index = 0; index < dueRows.length; index += BATCH_SIZE) {
+    const attempts = dueRows
+      .slice(index, index + BATCH_SIZE)
+      .map(({ orderId }) =>
+        attempt(context, orderId).catch((err) =>
+          context.logger.error({ err, orderId }, 'Payment attempt failed'),
+        ),
+      )
+    await Promise.all(attempts)
+  }
+}

@@ -1,0 +1,114 @@
+import { deleteSavedCards } from '../cards/saved-cards'
+import type { ServerContext } from '../context'
+import { enqueueJob } from '../jobs/enqueue-job'
+import { changeOrderStatus, publishOrderEvent } from '../orders/change-status'
+import { PAYMENT_TIMEOUT_REASON } from '../orders/expire-orders'
+import {
+  declineOrder,
+  type LockedOrder,
+  withLockedOrder,
+} from '../orders/order-actions'
+import type { OrderRow } from '../orders/tables'
+import type {
+  Approval,
+  Decline,
+  ProcessorCard,
+} from '../services/payment-provider'
+import { requestRefund } from './request-refund'
+
+type DefiniteOutcome = Approval | Decline | { status: 'notFound' }
+
+async function recordApproval(
+  { transaction, order, now }: LockedOrder,
+  approval: Approval,
+) {
+  const paymentColumns = {
+    paymentStatus: 'approved',
+    paymentRef: approval.paymentRef,
+    cardBrand: order.cardBrand ?? approval.card?.brand,
+    cardLast4: order.cardLast4 ?? approval.card?.last4,
+  } as const
+  if (order.status === 'pendingPayment') {
+    return changeOrderStatus(
+      transaction,
+      order,
+      { ...paymentColumns, status: 'paid', paidAt: now },
+      now,
+    )
+  }
+
+  // The order was cancelled before its approval arrived.
+  await transaction
+    .updateTable('orders')
+    .set(paymentColumns)
+    .where('id', '=', order.id)
+    .execute()
+  await requestRefund(
+    transaction,
+    order,
+    order.cancelReason ?? PAYMENT_TIMEOUT_REASON,
+    now,
+  )
+  await publishOrderEvent(transaction, order)
+  return order
+}
+
+function recordOutcome(
+  locked: LockedOrder,
+  outcome: DefiniteOutcome,
+): Promise<OrderRow> {
+  if (outcome.status === 'approved') return recordApproval(locked, outcome)
+  if (
+    outcome.status === 'declined' &&
+    locked.order.status === 'pendingPayment'
+  ) {
+    return declineOrder(locked, outcome.message)
+  }
+  return locked.transaction
+    .updateTable('orders')
+    .set({ paymentStatus: 'notCharged' })
+    .where('id', '=', locked.order.id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}
+
+/** Replaces an earlier copy of the same card, so the member sees it once. */
+async function storeSavedCard(
+  { transaction, now }: LockedOrder,
+  userId: string,
+  card: ProcessorCard,
+) {
+  const { processorToken, brand, last4, expMonth, expYear } = card
+  const cardColumns = { userId, brand, last4, expMonth, expYear }
+  await deleteSavedCards(transaction, cardColumns)
+  await transaction
+    .insertInto('savedCards')
+    .values({ ...cardColumns, processorToken, createdAt: now })
+    .execute()
+}
+
+/** Records `outcome` once, however many attempts report it. */
+export function settleCharge(
+  context: ServerContext,
+  orderId: string,
+  outcome: DefiniteOutcome,
+): Promise<OrderRow> {
+  return withLockedOrder(context, orderId, async (locked) => {
+    const charge = await locked.transaction
+      .deleteFrom('pendingCharges')
+      .where('orderId', '=', orderId)
+      .returning('savedCard')
+      .executeTakeFirst()
+    if (!charge) return locked.order
+
+    const order = await recordOutcome(locked, outcome)
+    if (!charge.savedCard) return order
+    if (order.status === 'paid' && order.userId) {
+      await storeSavedCard(locked, order.userId, charge.savedCard)
+    } else {
+      const { processorToken } = charge.savedCard
+      await enqueueJob(locked.transaction, 'removeCard', { processorToken })
+    }
+    return order
+  })
+}
