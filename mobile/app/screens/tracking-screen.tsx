@@ -1,5 +1,46 @@
-import { StackScreen } from '@/components/layout/stack-screen'
+import { useTranslation } from 'react-i18next'
 
-export function TrackingScreen() {
-  return <StackScreen title="Tracking" />
+import type { StackRouteProps } from '@/app/routes'
+import { StackScreen } from '@/components/layout/stack-screen'
+import { OrderTracker } from '@/components/tracking/order-tracker'
+import { TrackingFallback } from '@/components/tracking/tracking-fallback'
+import { RoundButton } from '@/components/ui/round-button'
+import { StaleNotice } from '@/components/ui/stale-notice'
+import { useOrderDetail } from '@/hooks/use-member-orders'
+import { useOrderPollInterval } from '@/hooks/use-order-poll-interval'
+
+export function TrackingScreen({
+  navigation,
+  route,
+}: StackRouteProps<'Tracking'>) {
+  const { t } = useTranslation('tracking')
+  const { orderId } = route.params
+  const query = useOrderDetail(orderId, useOrderPollInterval())
+  const order = query.data
+
+  if (!order) {
+    return (
+      <StackScreen title={t('fallbackTitle')}>
+        <TrackingFallback error={query.error} onRetry={query.refetch} />
+      </StackScreen>
+    )
+  }
+
+  return (
+    <StackScreen
+      title={t('title', { number: order.number })}
+      action={
+        <RoundButton
+          icon="receipt-outline"
+          label={t('receipt')}
+          onPress={() =>
+            navigation.navigate('Receipt', { orderId }, { pop: true })
+          }
+        />
+      }
+    >
+      <StaleNotice query={query} />
+      <OrderTracker key={orderId} order={order} />
+    </StackScreen>
+  )
 }

@@ -1,0 +1,39 @@
+import { formatCents } from '@second-steep/domain/money'
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/ui/app-text'
+import { Panel } from '@/components/ui/panel'
+import { ValueRow } from '@/components/ui/value-row'
+import type { CheckoutForm } from '@/hooks/use-checkout-form'
+import { summarizeLines } from '@/lib/describe-order'
+
+export function TotalsPanel({ form }: { form: CheckoutForm }) {
+  const { t } = useTranslation()
+  const { lines, pricedLines, totals } = form.bag
+  return (
+    <Panel className="gap-1.5">
+      <AppText weight="semibold">{summarizeLines(pricedLines)}</AppText>
+      <ValueRow
+        label={t('totals.subtotal')}
+        value={formatCents(totals.subtotalCents)}
+      />
+      {lines.map(
+        ({ line, reward }) =>
+          reward && (
+            <ValueRow
+              key={line.id}
+              label={t(`rewardName.${reward.rewardClass}`)}
+              value={t('coins', { count: reward.costCoins })}
+            />
+          ),
+      )}
+      <ValueRow label={t('totals.tax')} value={formatCents(totals.taxCents)} />
+      <ValueRow label={t('totals.tip')} value={formatCents(form.tipCents)} />
+      <ValueRow
+        isTotal
+        label={t('totals.total')}
+        value={formatCents(form.totalCents)}
+      />
+    </Panel>
+  )
+}

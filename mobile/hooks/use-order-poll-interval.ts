@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native'
+
+import { useIsLive } from './use-live-updates'
+import { useMember } from './use-member'
+import { usePushPermission } from './use-push-permission'
+
+const POLL_INTERVAL_MS = 30_000
+
+/** A visible order is polled unless both the live connection and push work. */
+export function useOrderPollInterval(): number | undefined {
+  const isFocused = useIsFocused()
+  const isLive = useIsLive()
+  const { permission } = usePushPermission()
+  const { data: user } = useMember()
+  const receivesPush =
+    permission === 'granted' &&
+    user?.notificationsEnabled &&
+    user.pushToken !== null
+  return isFocused && !(isLive && receivesPush) ? POLL_INTERVAL_MS : undefined
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { queryKeys } from '@/api/query-keys'
+import { useServices } from '@/providers/services-context'
+
+/** A push is a cue to refetch, and a tap on it opens its order. */
+export function usePushMessages() {
+  const navigation = useNavigation()
+  const queryClient = useQueryClient()
+  const { pushChannel } = useServices()
+
+  useEffect(
+    () =>
+      pushChannel.onMessage(({ orderId, isOpened }) => {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.member })
+        if (isOpened) navigation.navigate('Tracking', { orderId })
+      }),
+    [navigation, queryClient, pushChannel],
+  )
+}
