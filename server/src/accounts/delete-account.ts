@@ -7,6 +7,7 @@ import { Refusal } from '../http/refusal'
 import { publishLiveEvent } from '../live/events'
 import { forfeitDeletedBalances } from './forfeit-balances'
 import { acquireAdvisoryLock, lockMember } from './locks'
+import { redactStaffText } from './redact-staff-text'
 import type { MemberRow } from './tables'
 import { toNameColumns } from './users'
 
@@ -113,6 +114,7 @@ export async function deleteAccount(
   await lockMember(transaction, member.id)
   await assertNoActiveOrder(transaction, member.id)
 
+  await redactStaffText(transaction, member)
   await anonymizeOrders(transaction, member.id)
   await anonymizeGifts(transaction, member)
   await anonymizeUser(transaction, member.id, now)
