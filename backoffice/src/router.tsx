@@ -1,43 +1,39 @@
-import { createBrowserRouter, Navigate } from 'react-router'
+import type { ComponentType } from 'react'
+import { createBrowserRouter, Navigate, type RouteObject } from 'react-router'
 
 import { OwnerGate } from './shell/owner-gate'
 import { RouteError } from './shell/route-error'
 import { SessionGate } from './shell/session-gate'
 import { Splash } from './shell/splash'
 
-const staffRoutes = [
-  {
-    path: 'kitchen',
-    lazy: {
-      Component: async () =>
-        (await import('./features/kitchen/kitchen-page')).KitchenPage,
-    },
-  },
-  {
-    path: 'orders',
-    lazy: {
-      Component: async () =>
-        (await import('./features/orders/orders-page')).OrdersPage,
-    },
-  },
-  {
-    path: 'menu/*',
-    lazy: {
-      Component: async () =>
-        (await import('./features/menu/menu-page')).MenuPage,
-    },
-  },
-]
+type PageLoaders = Record<string, () => Promise<ComponentType>>
 
-const ownerRoutes = [
-  {
-    path: 'locations/*',
-    lazy: {
-      Component: async () =>
-        (await import('./features/locations/locations-page')).LocationsPage,
-    },
-  },
-]
+const STAFF_PAGES: PageLoaders = {
+  kitchen: async () =>
+    (await import('./features/kitchen/kitchen-page')).KitchenPage,
+  counter: async () =>
+    (await import('./features/counter/counter-page')).CounterPage,
+  orders: async () =>
+    (await import('./features/orders/orders-page')).OrdersPage,
+  'menu/*': async () => (await import('./features/menu/menu-page')).MenuPage,
+}
+
+const OWNER_PAGES: PageLoaders = {
+  'locations/*': async () =>
+    (await import('./features/locations/locations-page')).LocationsPage,
+  reports: async () =>
+    (await import('./features/reports/reports-page')).ReportsPage,
+  staff: async () => (await import('./features/staff/staff-page')).StaffPage,
+}
+
+function createLazyRoutes(pageLoaders: PageLoaders): RouteObject[] {
+  return Object.entries(pageLoaders).map(([path, loadPage]) => ({
+    path,
+    lazy: { Component: loadPage },
+  }))
+}
+
+const kitchenRedirect = <Navigate to="/kitchen" replace />
 
 export const router = createBrowserRouter(
   [
@@ -50,9 +46,10 @@ export const router = createBrowserRouter(
           // Keeps the navigation and the chime running when a page throws.
           ErrorBoundary: RouteError,
           children: [
-            ...staffRoutes,
-            { Component: OwnerGate, children: ownerRoutes },
-            { path: '*', element: <Navigate to="/kitchen" replace /> },
+            { index: true, element: kitchenRedirect },
+            ...createLazyRoutes(STAFF_PAGES),
+            { Component: OwnerGate, children: createLazyRoutes(OWNER_PAGES) },
+            { path: '*', element: kitchenRedirect },
           ],
         },
       ],

@@ -1,6 +1,7 @@
 import { cva, cx, type VariantProps } from 'class-variance-authority'
 import type { ComponentProps } from 'react'
 import type { IconType } from 'react-icons'
+import { IoDownloadOutline } from 'react-icons/io5'
 
 const buttonClasses = cva(
   'pressable relative inline-flex shrink-0 items-center justify-center whitespace-nowrap rounded-full font-semibold',
@@ -85,5 +86,20 @@ export function IconButton({
     >
       <Icon aria-hidden size={20} />
     </button>
+  )
+}
+
+export function DownloadLink({
+  href,
+  children,
+}: {
+  href: string
+  children: string
+}) {
+  return (
+    <a href={href} download className={buttonClasses({ className: 'gap-2' })}>
+      <IoDownloadOutline aria-hidden size={18} />
+      {children}
+    </a>
   )
 }

@@ -4,7 +4,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form'
-import { useBeforeUnload } from 'react-router'
+import { useBeforeUnload, useBlocker } from 'react-router'
 
 import { createSubmitHandler } from '../lib/form-submit'
 import { Button } from './button'
@@ -43,6 +43,11 @@ export function FormDialog<Input extends FieldValues, Output>({
     control: form.control,
   })
   useBeforeUnload((event) => isDirty && event.preventDefault())
+  // With unsaved edits, the browser's Back button acts as Cancel.
+  useBlocker(() => {
+    setIsConfirmingDiscard(isDirty)
+    return isDirty
+  })
 
   const requestClose = () =>
     isDirty ? setIsConfirmingDiscard(true) : onClose()

@@ -1,0 +1,74 @@
+import type { CounterMember } from '@second-steep/domain/contracts/staff/counter'
+import type { StaffOrder } from '@second-steep/domain/contracts/staff/order-search'
+import { useNavigate } from 'react-router'
+
+import { useOrderAction } from '../../api/orders'
+import { Button } from '../../components/button'
+import { Card } from '../../components/card'
+import { showErrorToast } from '../../lib/error-toast'
+import { formatLineNames, formatMode } from '../../lib/labels'
+import { useShell } from '../../shell/shell-context'
+import { OrderStatusBadge } from '../orders/order-status-badge'
+
+export function OpenOrders({ member }: { member: CounterMember }) {
+  const navigate = useNavigate()
+  return (
+    <Card
+      title="Open orders"
+      actions={
+        <Button
+          variant="ghost"
+          className="-my-2 -mr-3"
+          onClick={() => navigate(`/orders?member=${member.id}`)}
+        >
+          All their orders
+        </Button>
+      }
+    >
+      {member.openOrders.length === 0 ? (
+        <p className="text-sm text-muted">
+          Nothing is being made for them right now.
+        </p>
+      ) : (
+        <ul className="flex flex-col gap-2">
+          {member.openOrders.map((order) => (
+            <OpenOrderRow key={order.id} order={order} />
+          ))}
+        </ul>
+      )}
+    </Card>
+  )
+}
+
+function OpenOrderRow({ order }: { order: StaffOrder }) {
+  const { mutate, isPending } = useOrderAction(order.id)
+  const isAtThisLocation = useShell().location?.id === order.locationId
+
+  return (
+    <li className="rounded-input bg-page p-3.5">
+      <div className="flex items-center justify-between gap-3">
+        <p className="min-w-0 break-words font-semibold">
+          Order {order.number} ·{' '}
+          {isAtThisLocation ? formatMode(order) : `At ${order.locationName}`}
+        </p>
+        <OrderStatusBadge order={order} />
+      </div>
+      <div className="mt-1 flex items-start justify-between gap-3">
+        <p className="min-w-0 break-words text-sm text-muted">
+          {formatLineNames(order)}
+        </p>
+        {order.status === 'ready' && isAtThisLocation && (
+          <Button
+            className="mt-1"
+            isLoading={isPending}
+            onClick={() =>
+              mutate({ type: 'complete' }, { onError: showErrorToast })
+            }
+          >
+            Hand over
+          </Button>
+        )}
+      </div>
+    </li>
+  )
+}
