@@ -32,3 +32,24 @@ export function calculateCoinsEarned(
     ? Math.floor(baseCoins * GOLD_SPOON_MULTIPLIER)
     : baseCoins
 }
+
+export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
+  return TIER_THRESHOLDS[tier] > TIER_THRESHOLDS[otherTier]
+}
+
+/** `fraction` is measured from the current tier. Null at the highest tier. */
+export function getNextTierProgress(
+  lifetimeCoins: number,
+): { tier: Tier; missingCoins: number; fraction: number } | null {
+  const currentTier = getTier(lifetimeCoins)
+  const tier = TIERS.find((candidate) => isHigherTier(candidate, currentTier))
+  if (!tier) return null
+
+  const startCoins = TIER_THRESHOLDS[currentTier]
+  const endCoins = TIER_THRESHOLDS[tier]
+  return {
+    tier,
+    missingCoins: endCoins - lifetimeCoins,
+    fraction: (lifetimeCoins - startCoins) / (endCoins - startCoins),
+  }
+}
