@@ -1,0 +1,49 @@
+import { focusManager } from '@tanstack/react-query'
+import { useSyncExternalStore } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { CoinGlyph } from '@/components/ui/coin-glyph'
+import { useMember } from '@/hooks/use-member'
+import { useIsSignedIn } from '@/stores/session.store'
+
+function getDayPeriod() {
+  const hour = new Date().getHours()
+  if (hour >= 4 && hour < 12) return 'morning'
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening'
+}
+
+// Home stays mounted for days, so the period is read again on each foreground.
+const subscribeToAppFocus = (listener: () => void) =>
+  focusManager.subscribe(listener)
+
+function Greeting() {
+  const { t } = useTranslation('home')
+  const dayPeriod = useSyncExternalStore(subscribeToAppFocus, getDayPeriod)
+  const firstName = useMember().data?.name?.split(/\s+/)[0]
+  const greeting = t(`greeting.${dayPeriod}`)
+  return (
+    <AppText role="heading" size="title" weight="bold" numberOfLines={2}>
+      {firstName
+        ? t('greeting.named', { greeting, name: firstName })
+        : greeting}
+    </AppText>
+  )
+}
+
+function Wordmark() {
+  const { t } = useTranslation()
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <CoinGlyph size={34} />
+      <AppText role="heading" size="title" weight="bold" className="shrink">
+        {t('appName')}
+      </AppText>
+    </View>
+  )
+}
+
+export function HomeHeading() {
+  return useIsSignedIn() ? <Greeting /> : <Wordmark />
+}
