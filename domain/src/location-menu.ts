@@ -11,6 +11,18 @@ import type {
 } from './contracts/staff/catalog'
 import { hasExhaustedRequiredGroup } from './options'
 
+export function omitArchived<Row extends { isArchived: boolean }>(
+  records: Row[],
+): Row[] {
+  return records.filter(({ isArchived }) => !isArchived)
+}
+
+/** Omits archived items and the items of archived categories. */
+export function listActiveItems({ categories, items }: StaffMenu): StaffItem[] {
+  const categoryIds = new Set(omitArchived(categories).map(({ id }) => id))
+  return omitArchived(items).filter((item) => categoryIds.has(item.categoryId))
+}
+
 function buildGroup(
   { id, name, required, maxSelect, options }: StaffModifierGroup,
   locationId: string,
@@ -50,17 +62,10 @@ export function buildLocationMenu(
   staffMenu: StaffMenu,
   locationId: string,
 ): Menu {
-  const activeCategoryIds = new Set(
-    staffMenu.categories
-      .filter(({ isArchived }) => !isArchived)
-      .map(({ id }) => id),
+  const activeItems = listActiveItems(staffMenu)
+  const modifierGroups = omitArchived(staffMenu.modifierGroups).map((group) =>
+    buildGroup(group, locationId),
   )
-  const activeItems = staffMenu.items.filter(
-    (item) => !item.isArchived && activeCategoryIds.has(item.categoryId),
-  )
-  const modifierGroups = staffMenu.modifierGroups
-    .filter(({ isArchived }) => !isArchived)
-    .map((group) => buildGroup(group, locationId))
   const items = activeItems
     .filter(({ locationIds }) => locationIds.includes(locationId))
     .map((item) => buildItem(item, modifierGroups, locationId))

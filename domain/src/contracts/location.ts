@@ -20,6 +20,20 @@ export const taxRateSchema = z
   .string()
   .regex(/^0(\.\d{1,6})?$/, 'The tax rate is a decimal such as 0.08875.')
 
+function isTimeZoneName(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone })
+  } catch {
+    return false
+  }
+  // Intl also accepts UTC offsets, which ignore daylight saving time.
+  return /^[a-z]/i.test(timeZone)
+}
+
+export const timeZoneSchema = z
+  .string()
+  .refine(isTimeZoneName, 'Choose a time zone such as America/New_York.')
+
 const openingStateSchema = z.object({
   isOpen: z.boolean().describe('Inside opening hours, whatever `accepting` is'),
   localDay: daySchema,

@@ -1,7 +1,7 @@
 import {
   type Picture,
   PICTURE_MEDIA_TYPES,
-  PICTURE_REQUIREMENTS,
+  PICTURE_UNREADABLE_MESSAGE,
 } from '@second-steep/domain/contracts/staff/picture'
 import sharp, { type Sharp } from 'sharp'
 
@@ -57,10 +57,7 @@ export async function storePicture(
   file: Buffer,
 ): Promise<Picture> {
   const picture = await renderPicture(file).catch(() => {
-    throw new Refusal(
-      'unsupportedPicture',
-      `We couldn't read that file as a photo. ${PICTURE_REQUIREMENTS}`,
-    )
+    throw new Refusal('unsupportedPicture', PICTURE_UNREADABLE_MESSAGE)
   })
   const { id } = await database
     .insertInto('pictures')

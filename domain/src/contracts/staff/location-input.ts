@@ -4,21 +4,11 @@ import { MODES } from '../../fulfilment'
 import { MAX_NAME_LENGTH } from '../../limits'
 import { type CountryCode, createPhoneSchema } from '../../phone'
 import { createRequiredTextSchema, idSchema } from '../common'
-import { hoursRangeSchema, taxRateSchema } from '../location'
+import { hoursRangeSchema, taxRateSchema, timeZoneSchema } from '../location'
 import { createSetSchema, versionSchema } from './catalog-fields'
 
 const MAX_ADDRESS_LENGTH = 200
 const MAX_HOURS_RANGES = 70
-
-function isTimeZoneName(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone })
-  } catch {
-    return false
-  }
-  // Intl also accepts UTC offsets, which ignore daylight saving time.
-  return /^[a-z]/i.test(timeZone)
-}
 
 /** `country` is the default for a phone number without a country code. */
 export function createLocationInputSchema(country: CountryCode) {
@@ -26,9 +16,7 @@ export function createLocationInputSchema(country: CountryCode) {
     name: createRequiredTextSchema('A name', MAX_NAME_LENGTH),
     address: createRequiredTextSchema('An address', MAX_ADDRESS_LENGTH),
     phone: createPhoneSchema(country),
-    timeZone: z
-      .string()
-      .refine(isTimeZoneName, 'Choose a time zone such as America/New_York.'),
+    timeZone: timeZoneSchema,
     modes: createSetSchema(z.enum(MODES)).min(
       1,
       'Choose at least one way to order.',

@@ -17,7 +17,7 @@ const MAX_DESCRIPTION_LENGTH = 300
 const MAX_GROUP_OPTIONS = 30
 const MAX_REWARD_COST_COINS = 100_000
 
-const PRICE_MESSAGE = `Enter a price from $0.00 to ${formatCents(MAX_PRICE_CENTS)}.`
+const PRICE_MESSAGE = `Enter a price such as 4.50, from $0.00 to ${formatCents(MAX_PRICE_CENTS)}.`
 const MAX_SELECT_MESSAGE = `Enter a number from 1 to ${MAX_GROUP_OPTIONS}.`
 const COST_MESSAGE = `Enter a whole number of coins from 1 to ${formatInteger(MAX_REWARD_COST_COINS)}.`
 
