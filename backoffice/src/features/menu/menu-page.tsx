@@ -1,10 +1,63 @@
+import { useNavigate, useParams } from 'react-router'
+
+import { useStaffMenuQuery } from '../../api/menu'
 import { Page } from '../../components/page'
+import { Pills } from '../../components/pills'
+import { QueryView } from '../../components/query-view'
+import { LocationPicker } from '../../shell/location-picker'
 import { NoLocation } from '../../shell/no-location'
+import { useShell } from '../../shell/shell-context'
+import { ArchiveSection } from './archive-section'
+import { CategoriesSection } from './categories/categories-section'
+import { ItemsSection } from './items/items-section'
+import { OptionsSection } from './options/options-section'
+import { RewardsSection } from './rewards/rewards-section'
+
+const ITEMS_SECTION = { value: 'items', label: 'Items', Section: ItemsSection }
+
+const BARISTA_SECTIONS = [
+  ITEMS_SECTION,
+  { value: 'options', label: 'Options', Section: OptionsSection },
+]
+
+const OWNER_SECTIONS = [
+  ...BARISTA_SECTIONS,
+  { value: 'categories', label: 'Categories', Section: CategoriesSection },
+  { value: 'rewards', label: 'Rewards', Section: RewardsSection },
+  { value: 'archived', label: 'Archived', Section: ArchiveSection },
+]
 
 export function MenuPage() {
+  const { isOwner, location } = useShell()
+  const menuQuery = useStaffMenuQuery()
+  const navigate = useNavigate()
+  const sectionPath = useParams()['*']
+  const sections = isOwner ? OWNER_SECTIONS : BARISTA_SECTIONS
+  const { value, Section } =
+    sections.find((section) => section.value === sectionPath) ?? ITEMS_SECTION
+
+  if (!location) {
+    return (
+      <Page title="Menu">
+        <NoLocation />
+      </Page>
+    )
+  }
   return (
-    <Page title="Menu">
-      <NoLocation />
+    <Page
+      title="Menu"
+      description={`Switch off what has sold out at ${location.name}. Customers see it at once.`}
+      actions={<LocationPicker />}
+    >
+      <Pills
+        label="Menu sections"
+        options={sections}
+        value={value}
+        onChange={(path) => navigate(`/menu/${path}`, { replace: true })}
+      />
+      <QueryView query={menuQuery}>
+        {(menu) => <Section menu={menu} location={location} />}
+      </QueryView>
     </Page>
   )
 }

@@ -1,0 +1,60 @@
+import type { HoursRange } from '@second-steep/domain/contracts/location'
+import { useFormState, useWatch } from 'react-hook-form'
+import { IoTrashOutline } from 'react-icons/io5'
+
+import { Badge } from '../../components/badge'
+import { IconButton } from '../../components/button'
+import { TextField } from '../../components/fields'
+import type { LocationForm } from './location-form'
+import { isAllDay } from './weekly-hours'
+
+function describeOvernightRange(range: HoursRange | undefined): string | null {
+  if (!range?.close || range.close > range.open) return null
+  return isAllDay(range) ? 'All day' : 'Next day'
+}
+
+interface RangeFieldsProps {
+  form: LocationForm
+  index: number
+  onRemove: (index: number) => void
+}
+
+export function RangeFields({
+  form: { control, register },
+  index,
+  onRemove,
+}: RangeFieldsProps) {
+  const errors = useFormState({ control }).errors.hours?.[index]
+  const overnightLabel = describeOvernightRange(
+    useWatch({ control, name: `hours.${index}` }),
+  )
+  return (
+    <div className="flex items-start gap-2">
+      <TextField
+        label="Opens"
+        isLabelHidden
+        type="time"
+        className="w-40"
+        error={errors?.open?.message}
+        {...register(`hours.${index}.open`)}
+      />
+      <span className="text-sm leading-[3rem] text-muted">to</span>
+      <TextField
+        label="Closes"
+        isLabelHidden
+        type="time"
+        className="w-40"
+        error={errors?.close?.message}
+        {...register(`hours.${index}.close`)}
+      />
+      <div className="flex h-12 items-center gap-1">
+        <IconButton
+          icon={IoTrashOutline}
+          label="Remove hours"
+          onClick={() => onRemove(index)}
+        />
+        {overnightLabel && <Badge tone="accent">{overnightLabel}</Badge>}
+      </div>
+    </div>
+  )
+}
