@@ -1,0 +1,19 @@
+import type { ComponentProps } from 'react'
+
+import { LoadFailure } from '@/components/ui/load-failure'
+import { SignInPrompt } from '@/components/ui/sign-in-prompt'
+import { SkeletonGroup } from '@/components/ui/skeleton'
+import { useIsSignedIn } from '@/stores/session.store'
+
+interface Props extends ComponentProps<typeof SignInPrompt> {
+  query: { error: unknown; refetch(): unknown }
+}
+
+/** The guest, error or loading state of a member's query. `children` are its skeleton. */
+export function MemberFallback({ query, children, ...promptProps }: Props) {
+  const isSignedIn = useIsSignedIn()
+  if (!isSignedIn) return <SignInPrompt {...promptProps} />
+  if (query.error)
+    return <LoadFailure error={query.error} onRetry={query.refetch} />
+  return <SkeletonGroup className="gap-3">{children}</SkeletonGroup>
+}

@@ -1,0 +1,92 @@
+import { memo } from 'react'
+import { View } from 'react-native'
+import Svg, { Circle, Ellipse } from 'react-native-svg'
+
+import {
+  ART_COLORS,
+  CoinShape,
+  GiftBoxShape,
+  GiftLidShape,
+  IcedMatchaShape,
+  LeafShape,
+  PaperCupShape,
+  SparkleShape,
+  TeacupShape,
+  TextedPhoneShape,
+} from './shapes'
+
+const VIEW_WIDTH = 220
+const VIEW_HEIGHT = 160
+
+const SCENES = {
+  teacup: (
+    <>
+      <LeafShape transform="translate(56 138) rotate(-68) scale(1.05)" />
+      <LeafShape transform="translate(58 136) rotate(-24) scale(0.85)" />
+      <TeacupShape transform="translate(110 144)" />
+      <CoinShape transform="translate(112 36) scale(0.95)" />
+      <CoinShape transform="translate(66 50) rotate(-24) scale(0.55)" />
+      <CoinShape transform="translate(160 50) rotate(70) scale(0.45)" />
+    </>
+  ),
+  message: (
+    <>
+      <LeafShape transform="translate(76 146) rotate(-70) scale(1.1)" />
+      <LeafShape transform="translate(76 144) rotate(-32) scale(0.95)" />
+      <LeafShape transform="translate(144 146) rotate(56)" />
+      <TextedPhoneShape transform="translate(110 149)" />
+    </>
+  ),
+  gift: (
+    <>
+      <LeafShape transform="translate(62 146) rotate(-66)" />
+      <LeafShape transform="translate(64 144) rotate(-26) scale(0.85)" />
+      <CoinShape transform="translate(82 86) rotate(-20) scale(0.7)" />
+      <CoinShape transform="translate(115 80) scale(0.95)" />
+      <CoinShape transform="translate(78 42) rotate(40) scale(0.55)" />
+      <GiftBoxShape transform="translate(104 148)" />
+      <GiftLidShape transform="translate(146 58) rotate(34) scale(0.92)" />
+      <CoinShape transform="translate(164 134) rotate(20) scale(0.55)" />
+    </>
+  ),
+  friends: (
+    <>
+      <LeafShape transform="translate(46 146) rotate(-52) scale(0.85)" />
+      <LeafShape transform="translate(176 146) rotate(52) scale(0.85)" />
+      <PaperCupShape transform="translate(64 147) rotate(8)" />
+      <IcedMatchaShape transform="translate(157 147) rotate(-8)" />
+      <CoinShape transform="translate(111 25) scale(0.72)" />
+    </>
+  ),
+}
+
+export type SceneName = keyof typeof SCENES
+
+interface Props {
+  scene: SceneName
+  width: number
+}
+
+/** A decorative drawing for a matcha-green background. */
+export const Illustration = memo(function Illustration({
+  scene,
+  width,
+}: Props) {
+  return (
+    <View aria-hidden>
+      <Svg
+        width={width}
+        height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
+        viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+      >
+        <Circle cx={110} cy={80} r={74} fill={ART_COLORS.halo} />
+        <Ellipse cx={110} cy={149} rx={86} ry={8} fill={ART_COLORS.shadow} />
+        {SCENES[scene]}
+        <SparkleShape transform="translate(24 66)" />
+        <SparkleShape transform="translate(46 22) scale(0.6)" />
+        <SparkleShape transform="translate(194 26) scale(0.8)" />
+        <SparkleShape transform="translate(204 98) scale(0.55)" />
+      </Svg>
+    </View>
+  )
+})
