@@ -1,5 +1,35 @@
+import { useTranslation } from 'react-i18next'
+
+import { MemberFallback } from '@/components/auth/member-fallback'
+import { MembershipCard } from '@/components/card/membership-card'
+import { WalletButton } from '@/components/card/wallet-button'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { SkeletonBlock } from '@/components/ui/skeleton'
+import { StaleNotice } from '@/components/ui/stale-notice'
+import { useMember } from '@/hooks/use-member'
 
 export function CardScreen() {
-  return <StackScreen title="Card" />
+  const { t } = useTranslation('card')
+  const memberQuery = useMember()
+
+  if (!memberQuery.data) {
+    return (
+      <StackScreen title={t('title')}>
+        <MemberFallback
+          query={memberQuery}
+          icon="barcode-outline"
+          title={t('guestTitle')}
+          message={t('guestMessage')}
+        >
+          <SkeletonBlock className="h-96 rounded-feature" />
+        </MemberFallback>
+      </StackScreen>
+    )
+  }
+  return (
+    <StackScreen title={t('title')} footer={<WalletButton />}>
+      <MembershipCard member={memberQuery.data} />
+      <StaleNotice query={memberQuery} />
+    </StackScreen>
+  )
 }

@@ -1,0 +1,39 @@
+import type { ReferralSummary } from '@second-steep/domain/contracts/referral'
+import { setStringAsync } from 'expo-clipboard'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { Panel } from '@/components/ui/panel'
+import { PillButton } from '@/components/ui/pill-button'
+import { showConfirmationToast } from '@/lib/feedback'
+
+import { InviteCodeRow } from './invite-code-row'
+
+export function InviteLinkPanel({ code, link }: ReferralSummary) {
+  const { t } = useTranslation('invite')
+
+  async function copyLink() {
+    await setStringAsync(link)
+    showConfirmationToast(t('copied'))
+  }
+
+  return (
+    <Panel className="gap-3">
+      <InviteCodeRow label={t('code')} code={code}>
+        <PillButton
+          size="small"
+          variant="secondary"
+          icon="copy-outline"
+          label={t('copy')}
+          onPress={copyLink}
+        />
+      </InviteCodeRow>
+      <View className="rounded-field bg-page px-3 py-2.5">
+        <AppText selectable size="secondary" tone="muted">
+          {link}
+        </AppText>
+      </View>
+    </Panel>
+  )
+}

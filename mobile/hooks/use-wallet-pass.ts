@@ -1,0 +1,15 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { createPassLink } from '@/api/membership'
+import { useServices } from '@/providers/services-context'
+
+/** The system opens the pass by a short-lived link, as it cannot send a header. */
+export function useWalletPass() {
+  const { linkOpener } = useServices()
+  return useMutation({
+    async mutationFn() {
+      const { url } = await createPassLink()
+      await linkOpener.openUrl(url)
+    },
+  })
+}
