@@ -1,5 +1,39 @@
+import { useTranslation } from 'react-i18next'
+
+import { MemberFallback } from '@/components/auth/member-fallback'
+import { EmptyGiftList, GiftList } from '@/components/gift/gift-list'
+import { StackFrame } from '@/components/layout/stack-frame'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { SkeletonBlock } from '@/components/ui/skeleton'
+import { useGiftList } from '@/hooks/use-gifts'
 
 export function GiftListScreen() {
-  return <StackScreen title="GiftList" />
+  const { t } = useTranslation('gift')
+  const query = useGiftList()
+
+  if (query.data?.length) {
+    return (
+      <StackFrame title={t('list.title')}>
+        <GiftList query={query} />
+      </StackFrame>
+    )
+  }
+  return (
+    <StackScreen title={t('list.title')}>
+      {query.data ? (
+        <EmptyGiftList />
+      ) : (
+        <MemberFallback
+          query={query}
+          icon="gift-outline"
+          title={t('list.guestTitle')}
+          message={t('list.guestMessage')}
+        >
+          <SkeletonBlock className="h-28 rounded-card" />
+          <SkeletonBlock className="h-28 rounded-card" />
+          <SkeletonBlock className="h-28 rounded-card" />
+        </MemberFallback>
+      )}
+    </StackScreen>
+  )
 }

@@ -1,5 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import { MemberFallback } from '@/components/auth/member-fallback'
+import { GiftFlow } from '@/components/gift/gift-flow'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { SkeletonBlock } from '@/components/ui/skeleton'
+import { useCafe } from '@/hooks/use-catalog'
+import { useMember } from '@/hooks/use-member'
 
 export function GiftScreen() {
-  return <StackScreen title="Gift" />
+  const { t } = useTranslation('gift')
+  const memberQuery = useMember()
+  const cafeQuery = useCafe()
+
+  if (memberQuery.data && cafeQuery.data) {
+    return (
+      <GiftFlow sender={memberQuery.data} country={cafeQuery.data.country} />
+    )
+  }
+  return (
+    <StackScreen title={t('title')}>
+      <MemberFallback
+        query={memberQuery.data ? cafeQuery : memberQuery}
+        icon="gift-outline"
+        title={t('guestTitle')}
+        message={t('guestMessage')}
+      >
+        <SkeletonBlock className="h-36 rounded-feature" />
+        <SkeletonBlock className="h-96 rounded-card" />
+      </MemberFallback>
+    </StackScreen>
+  )
 }
