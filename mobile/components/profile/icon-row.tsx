@@ -1,0 +1,63 @@
+import type { ComponentProps, PropsWithChildren } from 'react'
+import { View } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { Icon, type IconName } from '@/components/ui/icon'
+import { IconTile } from '@/components/ui/icon-tile'
+import { Tappable } from '@/components/ui/tappable'
+
+interface Props extends ComponentProps<typeof IconTile> {
+  label: string
+  detail?: string
+}
+
+/** `children` are drawn at the end of the row. */
+export function IconRow({
+  icon,
+  variant,
+  label,
+  detail,
+  children,
+}: PropsWithChildren<Props>) {
+  return (
+    <View className="min-h-12 flex-row items-center gap-3">
+      <IconTile icon={icon} variant={variant} />
+      <View className="flex-1 py-1">
+        <AppText
+          size="row"
+          weight="medium"
+          tone={variant === 'danger' ? 'danger' : 'ink'}
+        >
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText size="secondary" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+interface ButtonProps extends Props {
+  'aria-label'?: string
+  trailingIcon?: IconName
+  onPress(): void
+}
+
+export function IconRowButton({
+  'aria-label': ariaLabel,
+  trailingIcon = 'chevron-forward',
+  onPress,
+  ...rowProps
+}: ButtonProps) {
+  return (
+    <Tappable role="button" aria-label={ariaLabel} onPress={onPress}>
+      <IconRow {...rowProps}>
+        <Icon name={trailingIcon} size={18} tone="muted" />
+      </IconRow>
+    </Tappable>
+  )
+}

@@ -1,0 +1,14 @@
+import type { SavedCard } from '@second-steep/domain/contracts/saved-card'
+
+/** "Visa •••• 4821" */
+export function describeCard({
+  brand,
+  last4,
+}: Pick<SavedCard, 'brand' | 'last4'>): string {
+  return `${brand} •••• ${last4}`
+}
+
+/** "08/29" */
+export function formatCardExpiry({ expMonth, expYear }: SavedCard): string {
+  return `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`
+}
