@@ -3,12 +3,16 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { type PropsWithChildren, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useHasRecoveredFromCrash } from '@/providers/crash-boundary'
 import { usePalette } from '@/providers/palette-provider'
 
 import { linkingOptions } from './linking'
 
+const HOME_STATE = { routes: [{ name: 'Tabs' }] }
+
 export function NavigationRoot({ children }: PropsWithChildren) {
   const { t } = useTranslation()
+  const hasRecoveredFromCrash = useHasRecoveredFromCrash()
   const palette = usePalette()
   const theme = useMemo(
     () => ({
@@ -22,6 +26,8 @@ export function NavigationRoot({ children }: PropsWithChildren) {
     <NavigationContainer
       linking={linkingOptions}
       theme={theme}
+      // After a crash, the launch link could reopen the screen that crashed.
+      initialState={hasRecoveredFromCrash ? HOME_STATE : undefined}
       documentTitle={{ formatter: () => t('appName') }}
     >
       {/* Inside the container, so that sheet content can navigate. */}

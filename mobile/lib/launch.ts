@@ -11,6 +11,7 @@ import { initializeI18n } from '@/i18n/initialize-i18n'
 import type { AppServices } from '@/services/app-services'
 import { useBagStore } from '@/stores/bag.store'
 import { useCheckoutStore } from '@/stores/checkout.store'
+import { useGiftStore } from '@/stores/gift.store'
 import { usePreferencesStore } from '@/stores/preferences.store'
 
 import { monitorAppFocus, monitorConnectivity } from './connectivity'
@@ -42,6 +43,7 @@ export async function launchApp(
     persistQueryCache(queryClient).catch(reportError),
     useBagStore.persist.rehydrate(),
     useCheckoutStore.persist.rehydrate(),
+    useGiftStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
   ])
   await restoreSession(services, queryClient).catch(reportError)

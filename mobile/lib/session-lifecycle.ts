@@ -3,11 +3,13 @@ import type { QueryClient } from '@tanstack/react-query'
 import { queryKeys } from '@/api/query-keys'
 import type { AppServices } from '@/services/app-services'
 import { useBagStore } from '@/stores/bag.store'
+import { useGiftStore } from '@/stores/gift.store'
 import { useSessionStore } from '@/stores/session.store'
 
 function clearMemberData(queryClient: QueryClient) {
   queryClient.removeQueries({ queryKey: queryKeys.member })
   useBagStore.getState().removeRewardLines()
+  useGiftStore.getState().setAttempt(null)
 }
 
 /**

@@ -1,9 +1,8 @@
+import type { Bag } from '@second-steep/domain/bag'
 import type { Order } from '@second-steep/domain/contracts/order'
 import type { Mode } from '@second-steep/domain/fulfilment'
 import type { ReorderPlan } from '@second-steep/domain/reorder'
 import { create } from 'zustand'
-
-import type { Bag } from './bag.store'
 
 export interface PlannedReorder {
   kind: 'planned'

@@ -20,5 +20,14 @@ export function openBag(page) {
 
 /** The dev entry's stand-in for an incoming text or push. */
 export function getSystemBanner(page) {
-  return page.getByRole('region', { name: 'Notification' })
+  return page.getByRole('region', { name: 'Notification', exact: true })
+}
+
+/** Waits until the offline cache, which is saved once a second, holds `text`. */
+export function waitUntilCached(page, text) {
+  return page.waitForFunction(
+    (expectedText) =>
+      localStorage.getItem('second-steep.query-cache')?.includes(expectedText),
+    text,
+  )
 }
