@@ -4,6 +4,7 @@ import { isFulfilledStatus } from '@second-steep/domain/order-status'
 import { formatTaxPercentage } from '@second-steep/domain/tax-rate'
 import { t } from 'i18next'
 
+import { describeCard } from './describe-card'
 import { joinDetails } from './describe-order'
 import { isOrderReversed } from './describe-refund'
 
@@ -34,8 +35,7 @@ function describePayment({ payment, paidAt }: Order): string {
   if (!payment) return t('history:receipt.noCharge')
   if (!paidAt) return t('history:receipt.unconfirmed')
   const { method, brand, last4 } = payment
-  const card =
-    brand && last4 ? t('history:receipt.cardNumber', { brand, last4 }) : null
+  const card = brand && last4 ? describeCard({ brand, last4 }) : null
   if (method === 'wallet')
     return joinDetails([t('history:receipt.wallet'), card])
   return card ?? t('history:receipt.card')

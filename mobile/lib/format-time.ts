@@ -5,9 +5,9 @@ import { getServerNowMs } from './server-clock'
 
 type Timestamp = string | number
 
-/** "8:12 AM" */
+/** "8:12 AM", with a no-break space. */
 export function formatClockTime(timestamp: Timestamp): string {
-  return dayjs(timestamp).format('h:mm A')
+  return dayjs(timestamp).format('h:mm\u00A0A')
 }
 
 /** "Today", "Yesterday", "Mon, Jan 4", or "Dec 29, 2026" in another year. */

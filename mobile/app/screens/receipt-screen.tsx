@@ -15,15 +15,15 @@ import { PillButton } from '@/components/ui/pill-button'
 import { RoundButton } from '@/components/ui/round-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useOrderDetail } from '@/hooks/use-member-orders'
+import { useShareText } from '@/hooks/use-system-actions'
 import { formatReceiptText } from '@/lib/format-receipt-text'
-import { useServices } from '@/providers/services-context'
 
 export function ReceiptScreen({
   navigation,
   route,
 }: StackRouteProps<'Receipt'>) {
   const { t } = useTranslation('history')
-  const { shareSheet } = useServices()
+  const shareText = useShareText()
   const query = useOrderDetail(route.params.orderId)
   const order = query.data
 
@@ -42,7 +42,7 @@ export function ReceiptScreen({
         <RoundButton
           icon="share-outline"
           label={t('receipt.share')}
-          onPress={() => shareSheet.shareText(formatReceiptText(order))}
+          onPress={() => shareText(formatReceiptText(order))}
         />
       }
       footer={<ReorderButton order={order} size="large" />}

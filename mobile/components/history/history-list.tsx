@@ -4,10 +4,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Notice } from '@/components/ui/notice'
+import { NextPageStatus } from '@/components/ui/next-page-status'
 import { SectionHead } from '@/components/ui/section-head'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { TextButton } from '@/components/ui/text-button'
 import { GUTTER } from '@/constants/layout'
 import type { useOrderHistory } from '@/hooks/use-order-history'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
@@ -15,12 +14,9 @@ import { useScreenInsets } from '@/hooks/use-screen-insets'
 import { formatMonth } from '@/lib/format-time'
 
 import { HistoryCard } from './history-card'
-import { HistorySkeleton } from './history-skeleton'
 
 /** An order, or the title of the month that follows. */
 type HistoryRow = Order | string
-
-type HistoryResult = ReturnType<typeof useOrderHistory>
 
 function insertMonthTitles(orders: Order[]): HistoryRow[] {
   const rows: HistoryRow[] = []
@@ -47,29 +43,13 @@ function renderRow({ item: row }: { item: HistoryRow }) {
 const getRowKey = (row: HistoryRow) => (typeof row === 'string' ? row : row.id)
 const getRowType = (row: HistoryRow) => typeof row
 
-function NextPageStatus({ query }: { query: HistoryResult }) {
-  const { t } = useTranslation(['history', 'common'])
-  if (!query.hasNextPage) return null
-  if (!query.isFetchNextPageError) return <HistorySkeleton cardCount={1} />
-  return (
-    <Notice
-      title={t('olderOrdersFailed')}
-      action={
-        <TextButton
-          label={t('common:retry')}
-          onPress={() => query.fetchNextPage()}
-        />
-      }
-    />
-  )
-}
-
 interface Props {
-  query: HistoryResult
+  query: ReturnType<typeof useOrderHistory>
   emptyState: ReactElement
 }
 
 export function HistoryList({ query, emptyState }: Props) {
+  const { t } = useTranslation('history')
   const listRef = useRef<FlashListRef<HistoryRow>>(null)
   const insets = useScreenInsets()
   const pullToRefresh = usePullToRefresh(query.refetch)
@@ -105,7 +85,9 @@ export function HistoryList({ query, emptyState }: Props) {
       }}
       ListHeaderComponent={<StaleNotice query={query} />}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={
+        <NextPageStatus query={query} failureTitle={t('olderOrdersFailed')} />
+      }
       {...pullToRefresh}
     />
   )

@@ -34,7 +34,7 @@ export function OrderLineRow({ line, children }: Props) {
         className="h-12 w-12 rounded-field"
       />
       <View className="flex-1 justify-center gap-0.5">
-        <View className="flex-row items-start gap-3">
+        <View className="flex-row items-baseline gap-3">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <AppText weight="semibold" className="shrink">
               {describeLineName(line)}
