@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto'
 
 import { calculateCoinsEarned, type Tier } from '@second-steep/domain/coins'
-import type { OrderLine } from '@second-steep/domain/contracts/order'
-import { createLineDraft } from '@second-steep/domain/bag'
 import { calculateTipCents } from '@second-steep/domain/money'
 import {
   calculateOrderTotals,
   calculateSubtotalCents,
-  type PricedLine,
 } from '@second-steep/domain/pricing'
 import { calculateCoinsSpent } from '@second-steep/domain/rewards'
 import { foldText } from '@second-steep/domain/text'
 import type { Insertable } from 'kysely'
 
 import type { CatalogRecords } from '../../server/src/catalog/load-catalog'
+import { toOrderLine } from '../../server/src/orders/price-order'
 import type { OrdersTable } from '../../server/src/orders/tables'
 import { addMilliseconds, MINUTE_MS } from '../../server/src/time'
 import type { DemoOrder } from './demo-order'
@@ -28,16 +26,6 @@ const PREP_MINUTES = 5
 export interface ScheduledOrder extends DemoOrder {
   member: SeededMember
   createdAt: Date
-}
-
-function toOrderLine(line: PricedLine): OrderLine {
-  return {
-    ...createLineDraft(line),
-    id: randomUUID(),
-    menuPriceCents: line.entry.priceCents,
-    rewardClass: line.reward?.rewardClass ?? null,
-    costCoins: line.reward?.costCoins ?? 0,
-  }
 }
 
 function getPaymentColumns({ member }: ScheduledOrder, totalCents: number) {

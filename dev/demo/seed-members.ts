@@ -1,3 +1,4 @@
+import { createUser } from '../../server/src/accounts/users'
 import type { Transaction } from '../../server/src/database/database'
 import { postLedgerEntries } from '../../server/src/ledger/post-entries'
 import type { PaymentProvider } from '../../server/src/services/payment-provider'
@@ -14,17 +15,11 @@ export async function seedMembers(
   const members: SeededMember[] = []
   for (const member of DEMO_MEMBERS) {
     const { name, phone } = member
-    const { id } = await transaction
-      .insertInto('users')
-      .values({
-        name,
-        phone,
-        memberCode: phone.replace('+', '7'),
-        referralCode: `STEEP${phone.slice(-3)}`,
-        createdAt,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow()
+    const { id } = await createUser(transaction, {
+      name,
+      phone,
+      now: createdAt,
+    })
     members.push({ ...member, id })
   }
   return members
@@ -50,29 +45,31 @@ export async function seedSavedCard(
 
 export async function seedGift(
   transaction: Transaction,
-  { fromUserId, toUserId }: { fromUserId: string; toUserId: string },
+  sender: SeededMember,
+  recipient: SeededMember,
   createdAt: Date,
 ): Promise<void> {
   const { amount, message } = SAM_GIFT
   const { id: giftId } = await transaction
     .insertInto('gifts')
     .values({
-      fromUserId,
-      toUserId,
+      fromUserId: sender.id,
+      toUserId: recipient.id,
+      toPhone: recipient.phone,
       amount,
       message,
       status: 'sent',
       idempotencyKey: 'demo-gift',
       createdAt,
+      seenAt: createdAt,
     })
     .returning('id')
     .executeTakeFirstOrThrow()
-  const posting = { giftId, note: message }
   await postLedgerEntries(
     transaction,
     [
-      { ...posting, userId: fromUserId, delta: -amount, reason: 'giftSent' },
-      { ...posting, userId: toUserId, delta: amount, reason: 'giftReceived' },
+      { giftId, userId: sender.id, delta: -amount, reason: 'giftSent' },
+      { giftId, userId: recipient.id, delta: amount, reason: 'giftReceived' },
     ],
     createdAt,
   )

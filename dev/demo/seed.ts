@@ -29,10 +29,6 @@ export async function seedDemoCafe({
     const sam = getRecordByName(members, MEMBER_LOGINS.sam.name)
     const noor = getRecordByName(members, MEMBER_LOGINS.noor.name)
     await seedSavedCard(transaction, payments, sam.id, openedAt)
-    await seedGift(
-      transaction,
-      { fromUserId: sam.id, toUserId: noor.id },
-      getPastTime(now, 1, '12:30'),
-    )
+    await seedGift(transaction, sam, noor, getPastTime(now, 1, '12:30'))
   })
 }
