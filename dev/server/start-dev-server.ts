@@ -27,6 +27,8 @@ interface DevServerOptions {
   /** The host name in the returned URLs and in links; `host` by default. */
   publicHost?: string
   backOfficeDirectory?: string
+  /** Whether an empty database gets the demo cafe; true by default. */
+  shouldSeed?: boolean
   /** Overrides of DEV_ENVIRONMENT. */
   environment?: Environment
 }
@@ -57,7 +59,7 @@ export async function startDevServer(options: DevServerOptions) {
 
   const standIns = createStandIns()
   const context = await createContext(standIns, settings, logger)
-  await seedIfEmpty(context)
+  if (options.shouldSeed ?? true) await seedIfEmpty(context)
 
   const app = await buildServer(context, options.backOfficeDirectory)
   const faultSwitch = new FaultSwitch(app)

@@ -11,6 +11,7 @@ import type { ServerContext } from './context'
 import { FEATURES } from './features'
 import type { App } from './http/app'
 import { registerBackOffice } from './http/back-office'
+import { registerConnectionDraining } from './http/drain-connections'
 import { handleError, handleNotFound } from './http/error-handler'
 import { registerGuards } from './http/guards'
 import { registerOpenApi } from './http/openapi'
@@ -62,6 +63,7 @@ export async function buildServer(
     trustProxy: context.settings.TRUSTED_PROXIES ?? false,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
     frameworkErrors: handleError,
+    return503OnClosing: false,
   })
   app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(handleError)
@@ -73,6 +75,7 @@ export async function buildServer(
   await app.register(websocket, {
     options: { maxPayload: SOCKET_MESSAGE_LIMIT_BYTES },
   })
+  registerConnectionDraining(app)
   registerGuards(app, context)
   await registerOpenApi(app)
 

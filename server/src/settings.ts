@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs'
+
+import { timeZoneSchema } from '@second-steep/domain/contracts/location'
 import * as z from 'zod'
 
 import { accountSettingsShape } from './accounts/settings'
 import { StartupError } from './startup-error'
-import { isTimeZone } from './time'
 
 export const portSchema = z.coerce
   .number('must be a port number')
@@ -18,9 +20,7 @@ export const settingsSchema = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http(s) URL' })
     .transform((url) => url.replace(/\/+$/, '')),
-  CAFE_TIME_ZONE: z
-    .string()
-    .refine(isTimeZone, 'must be an IANA time zone such as America/New_York'),
+  CAFE_TIME_ZONE: timeZoneSchema,
   TRUSTED_PROXIES: z
     .string()
     .transform((text) => text.split(',').map((address) => address.trim()))
@@ -47,6 +47,12 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>
 
 export type Environment = Record<string, string | undefined>
+
+/** Returns `process.env`, with `.env` in the working directory as its defaults. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile()
+  return process.env
+}
 
 /** Validates `environment`; a blank variable counts as unset. */
 export function parseEnvironment<Schema extends z.ZodType>(

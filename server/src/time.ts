@@ -13,12 +13,3 @@ export function getLocalDate(time: Date, timeZone: string): Temporal.PlainDate {
     .toZonedDateTimeISO(timeZone)
     .toPlainDate()
 }
-
-export function isTimeZone(name: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: name })
-    return true
-  } catch {
-    return false
-  }
-}

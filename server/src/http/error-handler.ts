@@ -5,6 +5,7 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
 import { isDatabaseUnavailable, isDataException } from '../database/errors'
+import { RateLimitRefusal } from './rate-limit-refusal'
 import { Refusal } from './refusal'
 
 function convertToRefusal(error: FastifyError | Refusal): Refusal {
@@ -41,6 +42,8 @@ export function handleError(
       'Request failed',
     )
   }
+  if (error instanceof RateLimitRefusal)
+    reply.header('retry-after', error.retryAfterSeconds)
   // Serialized here, so a route's own content type or schema does not apply.
   reply
     .status(status)

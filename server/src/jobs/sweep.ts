@@ -2,21 +2,23 @@ import { sql } from 'kysely'
 
 import type { ServerContext } from '../context'
 import { FEATURES } from '../features'
-import { addMilliseconds, MINUTE_MS } from '../time'
 import { repeatTask } from './repeat-task'
 
 const SWEEP_INTERVAL_MS = 2000
 
-// Longer than any job, since ADAPTER_TIMEOUT_MS bounds each adapter call.
-const JOB_LOCK_TIMEOUT_MS = MINUTE_MS
+// A job makes one adapter call, so a much older lock has no live owner.
+const JOB_LOCK_TIMEOUT_FACTOR = 3
 
-/** By itself, graphile-worker leaves a killed process's jobs locked for 4 hours. */
-async function unlockAbandonedJobs({ database, clock }: ServerContext) {
-  const cutoff = addMilliseconds(clock.now(), -JOB_LOCK_TIMEOUT_MS)
+/**
+ * By itself, graphile-worker leaves a killed process's jobs locked for 4 hours.
+ * It stamps `locked_at` with the database clock, hence `now()`.
+ */
+async function unlockAbandonedJobs({ database, settings }: ServerContext) {
+  const timeoutMs = JOB_LOCK_TIMEOUT_FACTOR * settings.ADAPTER_TIMEOUT_MS
   await sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_at < ${cutoff}
+    where locked_at < now() - ${timeoutMs} * interval '1 millisecond'
     having count(*) > 0
   `.execute(database)
 }

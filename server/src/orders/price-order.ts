@@ -55,7 +55,7 @@ function assertLocationServes(location: CafeLocation, request: OrderRequest) {
   }
 }
 
-function toOrderLine({
+export function toOrderLine({
   entry,
   options,
   reward,
