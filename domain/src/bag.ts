@@ -1,3 +1,4 @@
+import type { Mode } from './fulfilment'
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from './limits'
 import type { LineSelection, PricedLine } from './pricing'
 
@@ -17,6 +18,14 @@ export interface BagLine {
 }
 
 export type BagLineDraft = Omit<BagLine, 'id'>
+
+export interface Bag {
+  /** Null until the locations first load. */
+  locationId: string | null
+  mode: Mode
+  tableNumber: number | null
+  lines: BagLine[]
+}
 
 export function createLineDraft(line: PricedLine): BagLineDraft {
   return {
@@ -78,4 +87,54 @@ export function addBagLine(
     nextLines.push({ ...draft, id: createId(), qty: remainingQty })
   }
   return nextLines.length > MAX_ORDER_LINES ? null : nextLines
+}
+
+/** Like addBagLine, but a line that does not merge is placed at `index`. */
+export function insertBagLine(
+  lines: readonly BagLine[],
+  line: BagLine,
+  index: number,
+): BagLine[] | null {
+  const nextLines = addBagLine(lines, line, () => line.id)
+  if (!nextLines) return null
+  const appendedLines = nextLines.splice(lines.length)
+  nextLines.splice(index, 0, ...appendedLines)
+  return nextLines
+}
+
+/**
+ * Replaces the line `lineId` in position, or adds `draft` if there is no such
+ * line. A reward covers one unit, so the line's other units stay as they are.
+ */
+export function replaceBagLine(
+  lines: readonly BagLine[],
+  lineId: string,
+  draft: BagLineDraft,
+  createId: () => string,
+): BagLine[] | null {
+  const index = lines.findIndex(({ id }) => id === lineId)
+  const replacedLine = lines[index]
+  if (!replacedLine) return addBagLine(lines, draft, createId)
+
+  if (draft.isReward && replacedLine.qty > 1) {
+    const paidLines = setLineQuantity(lines, lineId, replacedLine.qty - 1)
+    return insertBagLine(paidLines, { ...draft, id: createId() }, index + 1)
+  }
+  const otherLines = lines.filter(({ id }) => id !== lineId)
+  return insertBagLine(otherLines, { ...draft, id: lineId }, index)
+}
+
+/** Maps any number, NaN included, to an integer from 1 to MAX_LINE_QUANTITY. */
+export function clampQuantity(qty: number): number {
+  return Math.min(MAX_LINE_QUANTITY, Math.max(1, Math.trunc(qty) || 1))
+}
+
+export function setLineQuantity(
+  lines: readonly BagLine[],
+  lineId: string,
+  qty: number,
+): BagLine[] {
+  return lines.map((line) =>
+    line.id === lineId ? { ...line, qty: clampQuantity(qty) } : line,
+  )
 }

@@ -1,5 +1,5 @@
 import type { ModifierGroup, ModifierOption } from './contracts/menu'
-import type { MenuEntry } from './menu-index'
+import { type Allergen, ALLERGENS, type MenuEntry } from './menu-index'
 
 export type OptionProblem =
   | { reason: 'optionRemoved'; optionId: string }
@@ -32,6 +32,53 @@ export function getSelectedOptions(
   )
 }
 
+export function getSelectionLimit(group: ModifierGroup): number {
+  return group.required ? 1 : group.maxSelect
+}
+
+function countSelectedOptions(
+  group: ModifierGroup,
+  optionIds: readonly string[],
+): number {
+  return group.options.filter(({ id }) => optionIds.includes(id)).length
+}
+
+/** A single-choice group is never full, since a new choice replaces the old. */
+export function isGroupFull(
+  group: ModifierGroup,
+  optionIds: readonly string[],
+): boolean {
+  const limit = getSelectionLimit(group)
+  return limit > 1 && countSelectedOptions(group, optionIds) >= limit
+}
+
+/** Returns `optionIds` after a press on `optionId`, an option of `group`. */
+export function toggleOption(
+  group: ModifierGroup,
+  optionIds: string[],
+  optionId: string,
+): string[] {
+  if (!group.required && optionIds.includes(optionId)) {
+    return optionIds.filter((id) => id !== optionId)
+  }
+  if (getSelectionLimit(group) === 1) {
+    const groupOptionIds = group.options.map(({ id }) => id)
+    return [...optionIds.filter((id) => !groupOptionIds.includes(id)), optionId]
+  }
+  return isGroupFull(group, optionIds) ? optionIds : [...optionIds, optionId]
+}
+
+/** The allergens of the item together with those of its selected options. */
+export function listAllergens(
+  entry: MenuEntry,
+  optionIds: readonly string[],
+): Allergen[] {
+  const sources = [entry, ...getSelectedOptions(entry, optionIds)]
+  return ALLERGENS.filter((allergen) =>
+    sources.some(({ allergens }) => allergens.includes(allergen)),
+  )
+}
+
 export function findOptionProblem(
   entry: MenuEntry,
   optionIds: readonly string[],
@@ -45,14 +92,12 @@ export function findOptionProblem(
     }
   }
   for (const group of entry.groups) {
-    const selectedCount = group.options.filter((option) =>
-      optionIds.includes(option.id),
-    ).length
+    const selectedCount = countSelectedOptions(group, optionIds)
     const subject = { groupId: group.id, groupName: group.name }
     if (group.required && selectedCount === 0) {
       return { reason: 'choiceRequired', ...subject }
     }
-    if (selectedCount > (group.required ? 1 : group.maxSelect)) {
+    if (selectedCount > getSelectionLimit(group)) {
       return { reason: 'tooManyOptions', ...subject }
     }
   }

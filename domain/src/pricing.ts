@@ -61,6 +61,14 @@ export function priceLine(
 ): LinePricing {
   const entry = menuIndex.get(selection.itemId)
   if (!entry) return { ok: false, problem: { reason: 'itemRemoved' } }
+  return priceEntry(entry, selection, rewards)
+}
+
+export function priceEntry(
+  entry: MenuEntry,
+  selection: Omit<LineSelection, 'itemId'>,
+  rewards: readonly Reward[],
+): LinePricing {
   if (!entry.available) return { ok: false, problem: { reason: 'itemSoldOut' } }
 
   const problem = findOptionProblem(entry, selection.optionIds)

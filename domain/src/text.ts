@@ -4,6 +4,17 @@ const FORMAT_CHARACTERS = /\p{Cf}/gu
 // PostgreSQL text and jsonb cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/u
 
+// Unicode defines no decomposition for these letters.
+const LETTER_FOLDS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length
 }
@@ -26,6 +37,7 @@ export function foldText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[^ -~]/g, (character) => LETTER_FOLDS[character] ?? character)
     .replace(/[‘’‚‛ʼ]/g, "'")
     .replace(/[“”„‟]/g, '"')
 }
