@@ -1,0 +1,111 @@
+import { MAX_REQUEST_LENGTH } from '@second-steep/domain/limits'
+import type { MenuEntry } from '@second-steep/domain/menu-index'
+import { countCodePoints } from '@second-steep/domain/text'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  View,
+} from 'react-native'
+
+import type { StackRoutes } from '@/app/routes'
+import { BagFullNotice } from '@/components/bag/bag-full-notice'
+import { ScreenBody } from '@/components/layout/screen-body'
+import { DiscardGuard } from '@/components/navigation/discard-guard'
+import { ItemPicture } from '@/components/ui/item-picture'
+import { TextField } from '@/components/ui/text-field'
+import { useItemForm } from '@/hooks/use-item-form'
+import { useSaveLine } from '@/hooks/use-save-line'
+import { useScreenInsets } from '@/hooks/use-screen-insets'
+
+import { ItemFooter } from './item-footer'
+import { ItemHeader } from './item-header'
+import { ItemRewardChoice } from './item-reward-choice'
+import { ItemSummary } from './item-summary'
+import { OptionGroup } from './option-group'
+
+/** The header's height plus the card's overlap with the picture. */
+const HEADER_CLEARANCE = 76
+
+interface Props {
+  entry: MenuEntry
+  params: StackRoutes['Item']
+}
+
+export function ItemEditor({ entry, params }: Props) {
+  const { t } = useTranslation('item')
+  const insets = useScreenInsets()
+  const form = useItemForm(entry, params)
+  const { status, saveLine } = useSaveLine(params.lineId)
+  const [isPictureHidden, setIsPictureHidden] = useState(false)
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const pictureHeight = nativeEvent.layoutMeasurement.width
+    setIsPictureHidden(
+      nativeEvent.contentOffset.y >
+        pictureHeight - insets.top - HEADER_CLEARANCE,
+    )
+  }
+
+  return (
+    <View className="flex-1 bg-card">
+      <ItemHeader title={entry.name} isOpaque={isPictureHidden} />
+      <ScreenBody
+        onScroll={handleScroll}
+        footer={
+          <>
+            {status === 'bagFull' && <BagFullNotice />}
+            <ItemFooter entry={entry} form={form} onSave={saveLine} />
+          </>
+        }
+      >
+        <ItemPicture
+          url={entry.imageUrl}
+          previewUrl={entry.thumbnailUrl}
+          placeholderColor={entry.imageColor}
+          isGreyed={!entry.available}
+          className="aspect-square w-full"
+        />
+        <View className="-mt-6 gap-5 rounded-t-feature bg-card p-4 pt-5">
+          <ItemSummary entry={entry} form={form} />
+          {entry.available && (
+            <ItemRewardChoice
+              offer={form.rewardOffer}
+              isReward={form.isReward}
+              onChange={form.setIsReward}
+            />
+          )}
+          {entry.groups.map((group) => (
+            <OptionGroup
+              key={group.id}
+              group={group}
+              optionIds={form.optionIds}
+              onChange={form.setOptionIds}
+            />
+          ))}
+          {entry.available && (
+            <TextField
+              multiline
+              label={t('request.label')}
+              placeholder={t('request.placeholder')}
+              note={t('request.counter', {
+                length: countCodePoints(form.request.trim()),
+                max: MAX_REQUEST_LENGTH,
+              })}
+              value={form.request}
+              onChangeText={form.setRequest}
+              error={form.requestError}
+            />
+          )}
+        </View>
+      </ScreenBody>
+      <DiscardGuard
+        title={t('request.discard')}
+        hasUnsavedInput={form.hasUnsavedRequest && status !== 'saved'}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,22 @@
+import { isTakingOrders } from '@second-steep/domain/fulfilment'
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '@/components/ui/notice'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { useCurrentLocation } from '@/hooks/use-locations'
+import { describeReopening } from '@/lib/describe-hours'
+
+/** Hidden offline, where the cached opening state can be days old. */
+export function ClosedNotice() {
+  const { t } = useTranslation('location')
+  const location = useCurrentLocation()
+  const isOnline = useIsOnline()
+  if (!isOnline || !location || isTakingOrders(location)) return null
+  return (
+    <Notice
+      icon="time"
+      title={t('closed.title')}
+      message={describeReopening(location)}
+    />
+  )
+}

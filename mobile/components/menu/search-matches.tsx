@@ -1,0 +1,81 @@
+import type { MenuEntry } from '@second-steep/domain/menu-index'
+import { listCategories } from '@second-steep/domain/menu-sections'
+import { searchCategories } from '@second-steep/domain/search'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { memo, useCallback, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '@/components/ui/app-text'
+import { PillButton } from '@/components/ui/pill-button'
+import { useAnnouncement } from '@/hooks/use-announcement'
+import { useMenuListProps } from '@/hooks/use-menu-list-props'
+import { useRecentSearchesStore } from '@/stores/recent-searches.store'
+
+import { MenuEntryRow } from './menu-entry-row'
+import { MenuNotices } from './menu-notices'
+import { NoMatches, type NoMatchesProps } from './no-matches'
+
+interface Props extends NoMatchesProps {
+  results: MenuEntry[]
+  onRequestCategory(category: string): void
+}
+
+export const SearchMatches = memo(function SearchMatches({
+  results,
+  onRequestCategory,
+  ...searchProps
+}: Props) {
+  const { entries, query, onClose } = searchProps
+  const { t } = useTranslation('menu')
+  const listRef = useRef<FlashListRef<MenuEntry>>(null)
+  const listProps = useMenuListProps()
+  const addQuery = useRecentSearchesStore((state) => state.addQuery)
+  const saveQuery = useCallback(() => addQuery(query), [addQuery, query])
+  const countLabel = t('search.count', { count: results.length })
+  useAnnouncement(countLabel)
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query])
+
+  function openCategory(category: string) {
+    onClose()
+    onRequestCategory(category)
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={results}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <MenuEntryRow entry={item} query={query} onSelect={saveQuery} />
+      )}
+      ListHeaderComponent={
+        <>
+          <MenuNotices />
+          <View className="flex-row flex-wrap items-center gap-2 pb-3 pt-1">
+            <AppText size="secondary" tone="muted" className="grow">
+              {countLabel}
+            </AppText>
+            {searchCategories(listCategories(entries), query).map(
+              (category) => (
+                <PillButton
+                  key={category}
+                  label={category}
+                  aria-label={t('search.goToCategory', { category })}
+                  icon="arrow-forward"
+                  variant="outline"
+                  size="small"
+                  onPress={() => openCategory(category)}
+                  className="max-w-full"
+                />
+              ),
+            )}
+          </View>
+        </>
+      }
+      ListEmptyComponent={<NoMatches {...searchProps} />}
+      {...listProps}
+    />
+  )
+})

@@ -1,0 +1,67 @@
+import type { SectionRow } from '@second-steep/domain/menu-sections'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useCallback, useRef, useState } from 'react'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+
+/** A section becomes current once its head is this close to the top edge. */
+const HEAD_THRESHOLD = 48
+
+/** Keeps the selected category and the list's scroll position in sync. */
+export function useCategoryScroll(rows: SectionRow[], categories: string[]) {
+  const listRef = useRef<FlashListRef<SectionRow>>(null)
+  const jumpRef = useRef<{ category: string; isRunning: boolean }>(null)
+  const [selectedCategory, setSelectedCategory] = useState<string>()
+
+  function getHeadOffset(category: string): number {
+    const list = listRef.current
+    const layout = list?.getLayout(rows.indexOf(category))
+    return list && layout ? layout.y + list.getFirstItemOffset() : Infinity
+  }
+
+  function findCurrentCategory(scroll: NativeScrollEvent) {
+    const offset = scroll.contentOffset.y
+    const maxOffset =
+      scroll.contentSize.height - scroll.layoutMeasurement.height
+    // The last sections can be too short for their heads to reach the top.
+    if (offset > 0 && offset >= maxOffset - 1) {
+      const target = categories.find(
+        (category) => category === jumpRef.current?.category,
+      )
+      return target && getHeadOffset(target) >= offset - 1
+        ? target
+        : categories.at(-1)
+    }
+    return categories.findLast(
+      (category) => getHeadOffset(category) <= offset + HEAD_THRESHOLD,
+    )
+  }
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (jumpRef.current?.isRunning) return
+    setSelectedCategory(findCurrentCategory(event.nativeEvent))
+  }
+
+  const jumpToCategory = useCallback(
+    async (category: string) => {
+      const jump = { category, isRunning: true }
+      jumpRef.current = jump
+      setSelectedCategory(category)
+      // Without animation, FlashList stops short of a row it has not measured.
+      await listRef.current?.scrollToIndex({
+        index: rows.indexOf(category),
+        animated: true,
+      })
+      jump.isRunning = false
+    },
+    [rows],
+  )
+
+  return {
+    listRef,
+    currentCategory:
+      categories.find((category) => category === selectedCategory) ??
+      categories[0],
+    handleScroll,
+    jumpToCategory,
+  }
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { findUnavailableLines } from '@second-steep/domain/bag-review'
+import {
+  type FulfilmentChoice,
+  fulfilmentFormSchema,
+} from '@second-steep/domain/contracts/fulfilment-form'
+import type { CafeLocation } from '@second-steep/domain/contracts/location'
+import type { Menu } from '@second-steep/domain/contracts/menu'
+import type { Mode } from '@second-steep/domain/fulfilment'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { useForm, useWatch } from 'react-hook-form'
+
+import { useBagStore } from '@/stores/bag.store'
+
+import { getMenuIndex, getMenuQuery } from './use-catalog'
+import { useCurrentLocation } from './use-locations'
+
+function resolveMode(location: CafeLocation | undefined, mode: Mode): Mode {
+  return location?.modes.includes(mode) ? mode : (location?.modes[0] ?? mode)
+}
+
+export function useFulfilmentForm(
+  onConfirmed: (choice: FulfilmentChoice) => void,
+) {
+  const bag = useBagStore()
+  const { control, formState, getValues, handleSubmit, reset, setValue } =
+    useForm({
+      resolver: zodResolver(fulfilmentFormSchema),
+      mode: 'onChange',
+      defaultValues: {
+        locationId: bag.locationId ?? '',
+        mode: resolveMode(useCurrentLocation(), bag.mode),
+        tableNumber: String(bag.tableNumber ?? ''),
+      },
+    })
+  const [locationId, mode] = useWatch({ control, name: ['locationId', 'mode'] })
+  const isMoving = locationId !== bag.locationId
+  const menuQuery = useQuery(getMenuQuery(locationId))
+
+  function findRemovedLines(menu: Menu | undefined) {
+    const { lines } = useBagStore.getState()
+    return isMoving && menu
+      ? findUnavailableLines(lines, getMenuIndex(menu))
+      : []
+  }
+
+  const menuCheck = useMutation({
+    async mutationFn() {
+      if (!isMoving) return undefined
+      // After a failed refetch, `data` is the cached menu if there is one.
+      const { data: menu, error } = await menuQuery.refetch()
+      if (!menu) throw error
+      return menu
+    },
+  })
+
+  // The callback does not run after unmount, so closing the sheet cancels.
+  const confirm = handleSubmit((choice) =>
+    menuCheck.mutate(undefined, {
+      onSuccess(menu) {
+        bag.setFulfilment(choice, findRemovedLines(menu))
+        onConfirmed(choice)
+      },
+    }),
+  )
+
+  function selectLocation(location: CafeLocation) {
+    if (location.id === locationId) return
+    menuCheck.reset()
+    reset({
+      locationId: location.id,
+      mode: resolveMode(location, getValues('mode')),
+      tableNumber: '',
+    })
+  }
+
+  return {
+    control,
+    locationId,
+    mode,
+    isTableMissing: mode === 'dineIn' && !formState.isValid,
+    removedLines: findRemovedLines(menuQuery.data),
+    isConfirming: menuCheck.isPending,
+    error: menuCheck.error,
+    selectLocation,
+    selectMode: (nextMode: Mode) =>
+      setValue('mode', nextMode, { shouldValidate: true }),
+    confirm,
+  }
+}

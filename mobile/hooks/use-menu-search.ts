@@ -1,0 +1,35 @@
+import type { MenuEntry } from '@second-steep/domain/menu-index'
+import {
+  buildSearchIndex,
+  parseSearchTerms,
+  searchMenu,
+} from '@second-steep/domain/search'
+import { useMemo } from 'react'
+import { useDebounce } from 'use-debounce'
+
+const DEBOUNCE_MS = 150
+
+function isSearchable(text: string): boolean {
+  return parseSearchTerms(text).length > 0
+}
+
+/**
+ * Searches `entries`, which must be memoized, for the debounced `text`. While
+ * `text` is too short to search, `query` is empty and `results` is null.
+ */
+export function useMenuSearch(entries: readonly MenuEntry[], text: string) {
+  const [debouncedText] = useDebounce(text, DEBOUNCE_MS)
+  // Clearing the field takes effect without the delay.
+  const isSearching = isSearchable(text) && isSearchable(debouncedText)
+  const query = isSearching ? debouncedText.trim() : ''
+
+  const index = useMemo(
+    () => (isSearching ? buildSearchIndex(entries) : null),
+    [entries, isSearching],
+  )
+  const results = useMemo(
+    () => index && searchMenu(index, query),
+    [index, query],
+  )
+  return { query, results }
+}

@@ -1,0 +1,55 @@
+import type {
+  CafeLocation,
+  HoursRange,
+} from '@second-steep/domain/contracts/location'
+import dayjs from 'dayjs'
+import { t } from 'i18next'
+
+import { formatClockTime } from './format-time'
+
+/** Formats "HH:mm" on a date without a clock change in any time zone. */
+function formatWallClock(time: string): string {
+  return formatClockTime(`2001-01-10T${time}`)
+}
+
+function describeRange({ open, close }: HoursRange): string {
+  if (open === '00:00' && close === '00:00') return t('location:hours.allDay')
+  return t('location:hours.range', {
+    open: formatWallClock(open),
+    close: formatWallClock(close),
+  })
+}
+
+/** Day 0 is "Sunday". */
+export function formatWeekday(day: number): string {
+  return dayjs().day(day).format('dddd')
+}
+
+/** One text for each range of `day`, such as "7:00 AM – 6:00 PM". */
+export function describeDayHours(hours: HoursRange[], day: number): string[] {
+  const ranges = hours
+    .filter((range) => range.day === day)
+    .sort((a, b) => a.open.localeCompare(b.open))
+  return ranges.length > 0
+    ? ranges.map(describeRange)
+    : [t('location:status.closed')]
+}
+
+/** For a location that is not taking orders: when or why that changes. */
+export function describeReopening({
+  isOpen,
+  nextChange,
+}: CafeLocation): string {
+  if (isOpen) return t('location:closed.paused')
+  if (!nextChange) return t('location:closed.noHours')
+
+  const time = formatWallClock(nextChange.time)
+  if (nextChange.daysAhead === 0)
+    return t('location:closed.opensToday', { time })
+  if (nextChange.daysAhead === 1)
+    return t('location:closed.opensTomorrow', { time })
+  return t('location:closed.opensLater', {
+    time,
+    day: formatWeekday(nextChange.day),
+  })
+}

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test'
+
+function expectSuccess(response) {
+  expect(response.status, JSON.stringify(response.body)).toBeLessThan(300)
+}
+
+export async function updateItem(cafe, itemName, changes) {
+  const item = await cafe.findItem(itemName)
+  expectSuccess(await cafe.owner.patch(`/staff/items/${item.id}`, changes))
+}
+
+export async function updateLocation(cafe, changes, locationName?) {
+  const location = await cafe.findLocation(locationName)
+  expectSuccess(
+    await cafe.owner.patch(`/staff/locations/${location.id}`, changes),
+  )
+}
+
+/** Marks the item, or else its option `optionName`, sold out at Alder Street. */
+export async function markSoldOut(cafe, itemName, optionName?) {
+  const location = await cafe.findLocation()
+  const item = await cafe.findItem(itemName)
+  const option = item.groups
+    .flatMap(({ options }) => options)
+    .find(({ name }) => name === optionName)
+  const path = optionName ? `options/${option.id}` : `items/${item.id}`
+  expectSuccess(
+    await cafe.owner.put(`/staff/locations/${location.id}/${path}`, {
+      available: false,
+    }),
+  )
+}
+
+export async function setDrinkRewardCost(cafe, costCoins) {
+  const { body: rewards } = await cafe.guest.get('/rewards')
+  const reward = rewards.find(({ rewardClass }) => rewardClass === 'drink')
+  expectSuccess(
+    await cafe.owner.put(`/staff/rewards/${reward.id}`, { costCoins }),
+  )
+}
