@@ -7,7 +7,7 @@ import { createDatabase, createPool } from './database/database'
 import { migrateDatabase } from './database/migrate'
 import { Refusal } from './http/refusal'
 import { createLogger } from './logger'
-import { parseEnvironment, settingsSchema } from './settings'
+import { loadEnvironment, parseEnvironment, settingsSchema } from './settings'
 import { createStaffAccount } from './staff/staff-accounts'
 import { exitWithError, StartupError } from './startup-error'
 
@@ -44,7 +44,7 @@ async function createOwner() {
   const identity = readArguments()
   const { DATABASE_URL } = parseEnvironment(
     settingsSchema.pick({ DATABASE_URL: true }),
-    process.env,
+    loadEnvironment(),
   )
   const { data: owner, error } = newStaffAccountSchema.safeParse({
     ...identity,

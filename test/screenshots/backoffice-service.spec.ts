@@ -18,7 +18,7 @@ test('kitchen', async ({ cafe, openBackOffice }) => {
   await captureBackOffice(page, 'kitchen-empty')
 
   const { newOrder } = await createBusyKitchen(cafe)
-  await expect(page.getByText('Late ·')).toBeVisible()
+  await expect(page.getByText('Late', { exact: true })).toBeVisible()
   await captureBackOffice(page, 'kitchen')
 
   await getTicket(page, newOrder.number).getByLabel('Cancel order').click()

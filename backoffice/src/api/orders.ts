@@ -1,7 +1,8 @@
+import type { Page } from '@second-steep/domain/contracts/common'
 import type { Order } from '@second-steep/domain/contracts/order'
 import type {
   OrderSearch,
-  OrderSearchResult,
+  RefundSummary,
   StaffOrder,
 } from '@second-steep/domain/contracts/staff/order-search'
 import {
@@ -39,11 +40,19 @@ export function useOrderSearchQuery(search: OrderSearch) {
   return useInfiniteQuery({
     queryKey: [...ORDERS_KEY, 'search', search],
     queryFn: ({ pageParam: cursor }) =>
-      fetchJson<OrderSearchResult>('/staff/orders', { ...search, cursor }),
+      fetchJson<Page<StaffOrder>>('/staff/orders', { ...search, cursor }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   })
+}
+
+export function useFailedRefundCount(): number {
+  const { data: summary } = useQuery({
+    queryKey: [...ORDERS_KEY, 'refundSummary'],
+    queryFn: () => fetchJson<RefundSummary>('/staff/refund-summary'),
+  })
+  return summary?.failedCount ?? 0
 }
 
 export function useOrderQuery(orderId: string) {

@@ -1,3 +1,5 @@
+import { cx } from 'class-variance-authority'
+
 interface DateInputProps {
   label: string
   /** YYYY-MM-DD, or the empty string. */
@@ -14,7 +16,10 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
         max="2999-12-31"
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className="h-full min-w-24 bg-transparent font-semibold focus-visible:outline-none"
+        className={cx(
+          'h-full min-w-24 bg-transparent focus-visible:outline-none',
+          value ? 'font-semibold' : 'text-muted',
+        )}
       />
     </label>
   )

@@ -1,3 +1,4 @@
+import { cx } from 'class-variance-authority'
 import {
   IoBarChartOutline,
   IoBarcodeOutline,
@@ -10,6 +11,7 @@ import {
 } from 'react-icons/io5'
 import { NavLink } from 'react-router'
 
+import { useFailedRefundCount } from '../api/orders'
 import { useSignOut } from '../api/session'
 import { Avatar } from '../components/avatar'
 import { BrandMark } from '../components/brand-mark'
@@ -33,10 +35,33 @@ const OWNER_LINKS = [
 const ITEM_CLASSES =
   'pressable relative flex h-[60px] shrink-0 flex-col items-center justify-center gap-1 rounded-card text-xs font-semibold text-on-matcha-muted hover:bg-matcha-fill hover:text-on-matcha focus-visible:outline-on-matcha-accent aria-[current=page]:bg-accent aria-[current=page]:text-on-accent xl:h-12 xl:flex-row xl:justify-start xl:gap-3 xl:rounded-full xl:px-4 xl:text-[15px]'
 
+interface CountBadgeProps {
+  count: number
+  /** Read after `count` by screen readers. */
+  label: string
+  className: string
+}
+
+function CountBadge({ count, label, className }: CountBadgeProps) {
+  if (count === 0) return null
+  return (
+    <span
+      className={cx(
+        'absolute right-0.5 top-0.5 grid h-6 min-w-6 place-items-center rounded-full px-1.5 text-xs font-bold xl:right-3 xl:top-3',
+        className,
+      )}
+    >
+      {count}
+      <span className="sr-only"> {label}</span>
+    </span>
+  )
+}
+
 /** An icon rail on a tablet, and a full sidebar from 1280 px. */
 export function SideNavigation({ newOrderCount }: { newOrderCount: number }) {
   const { staff, isOwner } = useShell()
   const signOut = useSignOut()
+  const failedRefundCount = useFailedRefundCount()
 
   return (
     <aside className="my-3 ml-3 flex w-[88px] shrink-0 flex-col gap-1 overflow-y-auto rounded-feature bg-matcha p-2 text-on-matcha xl:w-56 xl:p-3">
@@ -54,11 +79,19 @@ export function SideNavigation({ newOrderCount }: { newOrderCount: number }) {
           <NavLink key={path} to={path} className={ITEM_CLASSES}>
             <Icon aria-hidden size={22} />
             {label}
-            {path === '/kitchen' && newOrderCount > 0 && (
-              <span className="absolute right-1 top-1 grid h-6 min-w-6 place-items-center rounded-full bg-on-matcha px-1.5 text-xs font-bold text-matcha xl:right-3 xl:top-3">
-                {newOrderCount}
-                <span className="sr-only"> new</span>
-              </span>
+            {path === '/kitchen' && (
+              <CountBadge
+                count={newOrderCount}
+                label="new"
+                className="bg-on-matcha text-matcha"
+              />
+            )}
+            {path === '/orders' && (
+              <CountBadge
+                count={failedRefundCount}
+                label="with a failed refund"
+                className="bg-danger text-card"
+              />
             )}
           </NavLink>
         ))}

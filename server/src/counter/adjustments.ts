@@ -17,7 +17,7 @@ export function adjustCoins(
     if (expectedBalance !== undefined && expectedBalance !== coinBalance) {
       throw new Refusal(
         'balanceChanged',
-        `The balance has changed to ${formatInteger(coinBalance)} coins. Check that this adjustment is still needed.`,
+        `The balance has changed to ${formatInteger(coinBalance)} coins. Check the recent coins, then start a new adjustment.`,
       )
     }
 

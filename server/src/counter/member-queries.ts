@@ -6,6 +6,7 @@ import {
 import { formatPhone } from '@second-steep/domain/phone'
 
 import type { UserRow } from '../accounts/tables'
+import { selectMembers } from '../accounts/users'
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
 import { Refusal } from '../http/refusal'
@@ -41,11 +42,8 @@ export async function findMemberId(
       'Enter the 12-digit member code, or a phone number with its area code.',
     )
   }
-  const { id } = await database
-    .selectFrom('users')
-    .select('id')
+  const { id } = await selectMembers(database)
     .where((eb) => eb.or(identifier))
-    .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(createMemberNotFound)
   return id
 }
@@ -88,12 +86,11 @@ export async function getCounterMember(
   userId: string,
 ): Promise<CounterMember> {
   const { database, settings, clock } = context
-  const member = await database
-    .selectFrom('users')
-    .select(['id', 'name', 'phone', 'coinBalance', 'lifetimeCoins'])
+  const { id, name, phone, coinBalance, lifetimeCoins } = await selectMembers(
+    database,
+  )
     .where('id', '=', userId)
-    .executeTakeFirst()
-  if (!member?.phone) throw createMemberNotFound()
+    .executeTakeFirstOrThrow(createMemberNotFound)
 
   const [remainingTillCents, openOrders, activity] = await Promise.all([
     getRemainingTillCents(
@@ -106,9 +103,12 @@ export async function getCounterMember(
     listRecentActivity(database, userId),
   ])
   return {
-    ...member,
-    phone: formatPhone(member.phone, settings.CAFE_COUNTRY),
-    tier: getTier(member.lifetimeCoins),
+    id,
+    name,
+    coinBalance,
+    lifetimeCoins,
+    phone: formatPhone(phone, settings.CAFE_COUNTRY),
+    tier: getTier(lifetimeCoins),
     remainingTillCents,
     openOrders,
     activity,

@@ -1,14 +1,18 @@
-import { idParamsSchema, idSchema } from '@second-steep/domain/contracts/common'
 import {
-  orderSearchResultSchema,
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+} from '@second-steep/domain/contracts/common'
+import {
   orderSearchSchema,
+  refundSummarySchema,
   staffOrderSchema,
 } from '@second-steep/domain/contracts/staff/order-search'
 import * as z from 'zod'
 
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { searchOrders } from './search-orders'
+import { searchOrders, summarizeRefunds } from './search-orders'
 import { getStaffOrder, listBoardOrders } from './staff-orders'
 
 export function registerOrderSearchRoutes(
@@ -35,7 +39,7 @@ export function registerOrderSearchRoutes(
       schema: {
         summary: 'Find orders by number, day or member',
         querystring: orderSearchSchema,
-        response: { 200: orderSearchResultSchema },
+        response: { 200: createPageSchema(staffOrderSchema) },
       },
     },
     ({ query }) => searchOrders(context, query),
@@ -52,5 +56,17 @@ export function registerOrderSearchRoutes(
       },
     },
     ({ params }) => getStaffOrder(context, params.id),
+  )
+
+  app.get(
+    '/staff/refund-summary',
+    {
+      config: { access: 'barista' },
+      schema: {
+        summary: 'Count the refunds that failed',
+        response: { 200: refundSummarySchema },
+      },
+    },
+    () => summarizeRefunds(context.database),
   )
 }

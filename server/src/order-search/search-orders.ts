@@ -1,6 +1,8 @@
+import type { Page } from '@second-steep/domain/contracts/common'
 import type {
   OrderSearch,
-  OrderSearchResult,
+  RefundSummary,
+  StaffOrder,
 } from '@second-steep/domain/contracts/staff/order-search'
 import type { CountryCode } from '@second-steep/domain/phone'
 import { foldText } from '@second-steep/domain/text'
@@ -43,19 +45,21 @@ function toContainsPattern(word: string): string {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`
 }
 
-async function countFailedRefunds(database: Database): Promise<number> {
+export async function summarizeRefunds(
+  database: Database,
+): Promise<RefundSummary> {
   const { count } = await database
     .selectFrom('refunds')
     .select((eb) => eb.fn.countAll().as('count'))
     .where('status', '=', 'failed')
     .executeTakeFirstOrThrow()
-  return Number(count)
+  return { failedCount: Number(count) }
 }
 
 export async function searchOrders(
   { database, settings }: ServerContext,
   { text, day, locationId, memberId, filter, cursor }: OrderSearch,
-): Promise<OrderSearchResult> {
+): Promise<Page<StaffOrder>> {
   const { CAFE_COUNTRY: country, CAFE_TIME_ZONE: timeZone } = settings
   let query = selectStaffOrders(database).where(
     'paymentStatus',
@@ -74,10 +78,7 @@ export async function searchOrders(
   if (filter === 'failedRefunds')
     query = query.where('refunds.status', '=', 'failed')
 
-  const [page, failedRefundCount] = await Promise.all([
-    selectPage(query, 'orders', cursor),
-    countFailedRefunds(database),
-  ])
+  const page = await selectPage(query, 'orders', cursor)
   const items = page.items.map((row) => toStaffOrder(row, country))
-  return { ...page, items, failedRefundCount }
+  return { ...page, items }
 }

@@ -23,25 +23,10 @@ export function CounterPage() {
       )}
       {lookup.isPending && <MemberPanelSkeleton />}
       {lookup.isError && (
-        <div role="alert">
-          <EmptyState
-            icon={IoAlertCircleOutline}
-            title={
-              getRefusal(lookup.error)
-                ? 'No member found'
-                : "We couldn't look that up"
-            }
-            description={getErrorMessage(lookup.error)}
-            action={
-              <Button
-                variant="secondary"
-                onClick={() => lookup.mutate(lookup.variables)}
-              >
-                Try again
-              </Button>
-            }
-          />
-        </div>
+        <LookupError
+          error={lookup.error}
+          onRetry={() => lookup.mutate(lookup.variables)}
+        />
       )}
       {lookup.isSuccess && (
         <MemberPanel
@@ -51,5 +36,26 @@ export function CounterPage() {
         />
       )}
     </Page>
+  )
+}
+
+function LookupError({
+  error,
+  onRetry,
+}: {
+  error: Error
+  onRetry: () => void
+}) {
+  const code = getRefusal(error)?.code
+  const isNoMatch = code === 'notFound' || code === 'invalidMemberLookup'
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={IoAlertCircleOutline}
+        title={isNoMatch ? 'No member found' : "We couldn't look that up"}
+        description={getErrorMessage(error)}
+        action={!isNoMatch && <Button onClick={onRetry}>Try again</Button>}
+      />
+    </div>
   )
 }

@@ -16,7 +16,7 @@ export function MemberCard({
   return (
     <section
       aria-label="Member"
-      className="rounded-feature bg-matcha p-5 text-on-matcha"
+      className="flex flex-col justify-between rounded-feature bg-matcha p-5 text-on-matcha"
     >
       <div className="flex items-start justify-between gap-3">
         <div className="min-w-0">

@@ -7,7 +7,7 @@ import { MemberCard } from './member-card'
 import { OpenOrders } from './open-orders'
 import { TillPurchaseForm } from './till-purchase-form'
 
-const GRID_CLASSES = 'grid grid-cols-1 items-start gap-4 md:grid-cols-2'
+const GRID_CLASSES = 'grid grid-cols-1 gap-4 md:grid-cols-2'
 
 export function MemberPanel({
   memberId,
@@ -24,16 +24,12 @@ export function MemberPanel({
     >
       {(member) => (
         <div className={GRID_CLASSES}>
-          <div className="flex flex-col gap-4">
-            <MemberCard member={member} onDone={onDone} />
-            {location && (
-              <TillPurchaseForm member={member} locationId={location.id} />
-            )}
-          </div>
-          <div className="flex flex-col gap-4">
-            <OpenOrders member={member} />
-            <CoinActivity member={member} />
-          </div>
+          <MemberCard member={member} onDone={onDone} />
+          <OpenOrders member={member} />
+          {location && (
+            <TillPurchaseForm member={member} locationId={location.id} />
+          )}
+          <CoinActivity member={member} />
         </div>
       )}
     </QueryView>

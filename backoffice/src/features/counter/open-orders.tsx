@@ -45,30 +45,26 @@ function OpenOrderRow({ order }: { order: StaffOrder }) {
   const isAtThisLocation = useShell().location?.id === order.locationId
 
   return (
-    <li className="rounded-input bg-page p-3.5">
-      <div className="flex items-center justify-between gap-3">
-        <p className="min-w-0 break-words font-semibold">
+    <li className="flex items-center gap-3 rounded-input bg-page p-3.5">
+      <div className="min-w-0 flex-1 break-words">
+        <p className="font-semibold">
           Order {order.number} ·{' '}
           {isAtThisLocation ? formatMode(order) : `At ${order.locationName}`}
         </p>
+        <p className="text-sm text-muted">{formatLineNames(order)}</p>
+      </div>
+      {order.status === 'ready' && isAtThisLocation && !order.refund ? (
+        <Button
+          isLoading={isPending}
+          onClick={() =>
+            mutate({ type: 'complete' }, { onError: showErrorToast })
+          }
+        >
+          Hand over
+        </Button>
+      ) : (
         <OrderStatusBadge order={order} />
-      </div>
-      <div className="mt-1 flex items-start justify-between gap-3">
-        <p className="min-w-0 break-words text-sm text-muted">
-          {formatLineNames(order)}
-        </p>
-        {order.status === 'ready' && isAtThisLocation && (
-          <Button
-            className="mt-1"
-            isLoading={isPending}
-            onClick={() =>
-              mutate({ type: 'complete' }, { onError: showErrorToast })
-            }
-          >
-            Hand over
-          </Button>
-        )}
-      </div>
+      )}
     </li>
   )
 }

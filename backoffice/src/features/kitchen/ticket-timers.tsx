@@ -4,24 +4,23 @@ import {
   getWaitedMinutes,
   isTicketLate,
 } from '@second-steep/domain/ticket-timing'
-import { IoAlertCircle, IoTimeOutline } from 'react-icons/io5'
+import { IoTimeOutline } from 'react-icons/io5'
 
 import { Badge } from '../../components/badge'
 import { useServerTimeMs } from '../../lib/server-clock'
 
-export function WaitingTime({ order }: { order: Order }) {
+export function LateMarker({ order }: { order: Order }) {
   const nowMs = useServerTimeMs()
-  const waitedMinutes = getWaitedMinutes(order, nowMs)
+  if (!isTicketLate(order, nowMs)) return null
+  return (
+    <span data-late className="-mr-3 flex">
+      <Badge tone="critical">Late</Badge>
+    </span>
+  )
+}
 
-  if (isTicketLate(order, nowMs)) {
-    return (
-      <span data-late className="flex">
-        <Badge tone="critical" icon={IoAlertCircle}>
-          Late · {waitedMinutes} min
-        </Badge>
-      </span>
-    )
-  }
+export function WaitingTime({ order }: { order: Order }) {
+  const waitedMinutes = getWaitedMinutes(order, useServerTimeMs())
   return (
     <span className="flex items-center gap-1 text-sm font-medium text-muted">
       <IoTimeOutline role="img" aria-label="Waited" size={16} />

@@ -13,7 +13,7 @@ import { Badge } from '../../components/badge'
 import { IconButton } from '../../components/button'
 import { formatMode, formatOptions } from '../../lib/labels'
 import { TicketActions, type TicketProps } from './ticket-actions'
-import { WaitingTime } from './ticket-timers'
+import { LateMarker, WaitingTime } from './ticket-timers'
 
 const MODE_ICONS = {
   pickup: IoBagHandle,
@@ -34,6 +34,7 @@ export function Ticket({ order, onOpenDialog }: TicketProps) {
         <p className="line-clamp-2 min-w-0 flex-1 break-words text-[17px] font-semibold leading-tight">
           {order.memberName}
         </p>
+        <LateMarker order={order} />
         {order.refund && <Badge tone="danger">Refunded</Badge>}
         {canTransition(order.status, 'cancelled') && (
           <IconButton

@@ -33,9 +33,7 @@ export function OrderDialog({ initialOrder, onClose }: OrderDialogProps) {
       description={`${order.locationName} · ${formatMode(order)}`}
       onClose={onClose}
       footer={
-        // Reversed, so that Done takes the initial focus.
-        <div className="flex flex-1 flex-row-reverse justify-between">
-          <Button onClick={onClose}>Done</Button>
+        <>
           {canRefund && (
             <Button variant="danger" onClick={() => setReversal('refund')}>
               Refund
@@ -46,7 +44,10 @@ export function OrderDialog({ initialOrder, onClose }: OrderDialogProps) {
               Cancel order
             </Button>
           )}
-        </div>
+          <Button autoFocus className="ml-auto" onClick={onClose}>
+            Done
+          </Button>
+        </>
       }
     >
       <div className="flex flex-col gap-5">

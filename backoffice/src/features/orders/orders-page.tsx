@@ -4,7 +4,7 @@ import { IoClose } from 'react-icons/io5'
 import { useSearchParams } from 'react-router'
 import { useDebounce } from 'use-debounce'
 
-import { useOrderSearchQuery } from '../../api/orders'
+import { useFailedRefundCount, useOrderSearchQuery } from '../../api/orders'
 import { Button } from '../../components/button'
 import { DateInput } from '../../components/date-input'
 import { Notice } from '../../components/notice'
@@ -42,7 +42,7 @@ export function OrdersPage() {
     memberId,
     filter,
   })
-  const failedRefundCount = searchQuery.data?.pages[0]?.failedRefundCount ?? 0
+  const failedRefundCount = useFailedRefundCount()
 
   function resetSearch(nextFilter: Filter) {
     setSearchParams({})

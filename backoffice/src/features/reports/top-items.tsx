@@ -8,7 +8,7 @@ export function TopItems({ items }: { items: Report['topItems'] }) {
   return (
     <Card
       title="Top items"
-      description="Cancelled and refunded orders are left out"
+      description="Number made, rewards included, and sales"
     >
       {items.length === 0 && (
         <p className="text-sm">No items were sold in this period.</p>

@@ -1,11 +1,6 @@
 import * as z from 'zod'
 
-import {
-  createPageSchema,
-  createTextSchema,
-  cursorQuerySchema,
-  idSchema,
-} from '../common'
+import { createTextSchema, cursorQuerySchema, idSchema } from '../common'
 import { orderSchema } from '../order'
 import { calendarDaySchema } from './report'
 
@@ -27,9 +22,5 @@ export const orderSearchSchema = cursorQuerySchema.extend({
 })
 export type OrderSearch = z.infer<typeof orderSearchSchema>
 
-export const orderSearchResultSchema = createPageSchema(
-  staffOrderSchema,
-).extend({
-  failedRefundCount: z.int().describe('Across all orders, whatever the search'),
-})
-export type OrderSearchResult = z.infer<typeof orderSearchResultSchema>
+export const refundSummarySchema = z.object({ failedCount: z.int() })
+export type RefundSummary = z.infer<typeof refundSummarySchema>
