@@ -1,0 +1,24 @@
+import { findBundledTooling, measureAndroidExport } from './bundle-checks'
+
+const BUILD_DIRECTORIES = ['server/dist', 'backoffice/dist', 'mobile/dist']
+const MAX_ANDROID_BYTES = 8_000_000
+
+const formatMegabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`
+
+for (const directory of BUILD_DIRECTORIES) {
+  for (const path of findBundledTooling(process.cwd(), directory)) {
+    console.error(`${directory} bundles ${path}, which must not ship.`)
+    process.exitCode = 1
+  }
+}
+
+const { bytecodeBytes, assetBytes } = measureAndroidExport('mobile/dist')
+console.log(
+  `Android: ${formatMegabytes(bytecodeBytes)} of bytecode and ${formatMegabytes(assetBytes)} of assets`,
+)
+if (bytecodeBytes + assetBytes > MAX_ANDROID_BYTES) {
+  console.error(
+    `The Android export exceeds ${formatMegabytes(MAX_ANDROID_BYTES)}.`,
+  )
+  process.exitCode = 1
+}
