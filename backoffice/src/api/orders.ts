@@ -13,6 +13,7 @@ import {
   useQuery,
 } from '@tanstack/react-query'
 
+import { showErrorToast } from '../lib/error-toast'
 import { api, fetchJson } from './client'
 import { ORDERS_KEY, queryClient } from './query-client'
 
@@ -79,4 +80,12 @@ export function useOrderAction(orderId: string) {
       void queryClient.invalidateQueries({ queryKey: ORDERS_KEY })
     },
   })
+}
+
+/** For a one-tap button; a failure shows even after the button unmounts. */
+export function useQuickOrderAction(orderId: string) {
+  const { mutateAsync, isPending } = useOrderAction(orderId)
+  const submitAction = (action: OrderAction) =>
+    mutateAsync(action).catch(showErrorToast)
+  return { submitAction, isPending }
 }

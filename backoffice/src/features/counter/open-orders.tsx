@@ -2,10 +2,9 @@ import type { CounterMember } from '@second-steep/domain/contracts/staff/counter
 import type { StaffOrder } from '@second-steep/domain/contracts/staff/order-search'
 import { useNavigate } from 'react-router'
 
-import { useOrderAction } from '../../api/orders'
+import { useQuickOrderAction } from '../../api/orders'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
-import { showErrorToast } from '../../lib/error-toast'
 import { formatLineNames, formatMode } from '../../lib/labels'
 import { useShell } from '../../shell/shell-context'
 import { OrderStatusBadge } from '../orders/order-status-badge'
@@ -41,7 +40,7 @@ export function OpenOrders({ member }: { member: CounterMember }) {
 }
 
 function OpenOrderRow({ order }: { order: StaffOrder }) {
-  const { mutate, isPending } = useOrderAction(order.id)
+  const { submitAction, isPending } = useQuickOrderAction(order.id)
   const isAtThisLocation = useShell().location?.id === order.locationId
 
   return (
@@ -56,9 +55,7 @@ function OpenOrderRow({ order }: { order: StaffOrder }) {
       {order.status === 'ready' && isAtThisLocation && !order.refund ? (
         <Button
           isLoading={isPending}
-          onClick={() =>
-            mutate({ type: 'complete' }, { onError: showErrorToast })
-          }
+          onClick={() => submitAction({ type: 'complete' })}
         >
           Hand over
         </Button>

@@ -7,9 +7,8 @@ import {
   IoTimerOutline,
 } from 'react-icons/io5'
 
-import { type OrderAction, useOrderAction } from '../../api/orders'
+import { type OrderAction, useQuickOrderAction } from '../../api/orders'
 import { Button, IconButton } from '../../components/button'
-import { showErrorToast } from '../../lib/error-toast'
 import { getServerTimeMs } from '../../lib/server-clock'
 import { RemainingTime } from './ticket-timers'
 
@@ -32,9 +31,7 @@ interface StatusActionsProps extends TicketProps {
 
 export function TicketActions(ticketProps: TicketProps) {
   const { id, status } = ticketProps.order
-  const { mutate, isPending } = useOrderAction(id)
-  const submitAction = (action: OrderAction) =>
-    mutate(action, { onError: showErrorToast })
+  const { submitAction, isPending } = useQuickOrderAction(id)
 
   return (
     <fieldset disabled={isPending} className="min-w-0">

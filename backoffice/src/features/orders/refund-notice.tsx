@@ -1,15 +1,14 @@
 import type { StaffOrder } from '@second-steep/domain/contracts/staff/order-search'
 import { formatCents } from '@second-steep/domain/money'
 
-import { useOrderAction } from '../../api/orders'
+import { useQuickOrderAction } from '../../api/orders'
 import { Button } from '../../components/button'
 import { Notice } from '../../components/notice'
-import { showErrorToast } from '../../lib/error-toast'
 import { useShell } from '../../shell/shell-context'
 
 export function RefundNotice({ order }: { order: StaffOrder }) {
   const { isOwner } = useShell()
-  const { mutate, isPending } = useOrderAction(order.id)
+  const { submitAction, isPending } = useQuickOrderAction(order.id)
   if (!order.refund) return null
 
   const { status, reason, amountCents } = order.refund
@@ -25,8 +24,7 @@ export function RefundNotice({ order }: { order: StaffOrder }) {
       <Notice title={`A refund of ${amount} is on its way`}>{reason}</Notice>
     )
 
-  const retryRefund = () =>
-    mutate({ type: 'refund', reason }, { onError: showErrorToast })
+  const retryRefund = () => submitAction({ type: 'refund', reason })
   return (
     <Notice
       tone="danger"
