@@ -23,7 +23,7 @@ export function useHasRecoveredFromCrash(): boolean {
 }
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {
-  const { t } = useTranslation('profile')
+  const { t } = useTranslation()
   return (
     <ScreenBody>
       <StateMessage

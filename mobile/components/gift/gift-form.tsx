@@ -79,7 +79,7 @@ export function GiftForm({ sender, country, notice, onReview }: Props) {
         })}
       </AppText>
       <DiscardGuard
-        title={t('discard.title')}
+        title={t('form.discardTitle')}
         hasUnsavedInput={form.formState.isDirty}
       />
     </StackScreen>

@@ -15,7 +15,7 @@ interface Props {
 
 /** Asks for confirmation before a screen with unsaved input is closed. */
 export function DiscardGuard({ title, hasUnsavedInput }: Props) {
-  const { t } = useTranslation('gift')
+  const { t } = useTranslation()
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
