@@ -37,7 +37,6 @@ export function JoinScreen({ navigation, route }: StackRouteProps<'Join'>) {
     >
       {isSignedIn ? (
         <IllustratedHero
-          isFullHeight
           scene="friends"
           title={t(isOwnCode ? 'join.ownTitle' : 'join.memberTitle')}
           message={t(isOwnCode ? 'join.ownMessage' : 'join.memberMessage', {

@@ -20,7 +20,6 @@ export function InviteResultStep({ isApplied, onContinue }: Props) {
     >
       {isApplied ? (
         <IllustratedHero
-          isFullHeight
           scene="friends"
           title={t('invite.appliedTitle')}
           message={t('invite.appliedMessage', { coins: REFERRAL_BONUS_COINS })}
@@ -32,7 +31,6 @@ export function InviteResultStep({ isApplied, onContinue }: Props) {
             message={t('invite.notAppliedReason')}
           />
           <IllustratedHero
-            isFullHeight
             scene="teacup"
             title={t('invite.notAppliedTitle')}
             message={t('invite.notAppliedMessage')}

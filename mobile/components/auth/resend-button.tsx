@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { TextButton } from '@/components/ui/text-button'
+import { useClockValue } from '@/hooks/use-clock-value'
 import { type SentCode, useCodeRequest } from '@/hooks/use-sign-in'
 import { showConfirmationToast } from '@/lib/feedback'
-import { getServerNowMs } from '@/lib/server-clock'
 
 interface Props {
   sentCode: SentCode
@@ -16,12 +16,9 @@ export function ResendButton({ sentCode, onResent, onError }: Props) {
   const { t } = useTranslation('auth')
   const codeRequest = useCodeRequest()
   const [resendAtMs, setResendAtMs] = useState(sentCode.resendAtMs)
-  const [nowMs, setNowMs] = useState(getServerNowMs)
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(getServerNowMs()), 500)
-    return () => clearInterval(timer)
-  }, [])
-  const seconds = Math.ceil((resendAtMs - nowMs) / 1000)
+  const seconds = useClockValue((nowMs) =>
+    Math.max(0, Math.ceil((resendAtMs - nowMs) / 1000)),
+  )
 
   function resendCode() {
     codeRequest.mutate(sentCode.phone, {

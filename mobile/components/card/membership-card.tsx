@@ -1,57 +1,64 @@
+import { TIER_NAMES } from '@second-steep/domain/coins'
 import type { User } from '@second-steep/domain/contracts/user'
-import dayjs from 'dayjs'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
-import { TierBadge } from '@/components/rewards/tier-badge'
+import { TierEmblem } from '@/components/rewards/tier-emblem'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { useMaxBrightness } from '@/hooks/use-max-brightness'
+import { joinDetails } from '@/lib/describe-order'
 
 import { MemberBarcode } from './member-barcode'
 
+/** In a shorter window the emblem would push the barcode off the screen. */
+const MIN_HEIGHT_FOR_EMBLEM = 780
+
 export function MembershipCard({ member }: { member: User }) {
   const { t } = useTranslation(['card', 'common'])
+  const { height, fontScale } = useWindowDimensions()
   useMaxBrightness()
 
   return (
     <View className="grow rounded-feature bg-matcha p-2">
-      <View className="gap-8 p-3 pb-5">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <View className="flex-row items-center gap-2">
-            <CoinGlyph size={32} />
-            <AppText size="header" weight="bold" tone="on-matcha">
-              {t('common:appName')}
-            </AppText>
+      <View className="flex-row items-center justify-center gap-2 pt-2">
+        <CoinGlyph size={24} />
+        <AppText size="row" weight="bold" tone="on-matcha">
+          {t('common:appName')}
+        </AppText>
+      </View>
+      <View className="grow items-center justify-center p-3">
+        {height / fontScale >= MIN_HEIGHT_FOR_EMBLEM && (
+          <View className="mb-2 rounded-full bg-matcha-fill p-2">
+            <TierEmblem tier={member.tier} size={96} />
           </View>
-          <TierBadge tier={member.tier} />
-        </View>
-        <View className="gap-1">
-          <AppText
-            size="title"
-            weight="bold"
-            tone="on-matcha"
-            numberOfLines={2}
-          >
-            {member.name ?? t('unnamedMember')}
-          </AppText>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <AppText size="section" weight="bold" tone="on-matcha-accent">
-              {t('common:coins', { count: member.coinBalance })}
-            </AppText>
-            <AppText size="secondary" tone="on-matcha-muted">
-              {t('memberSince', {
-                month: dayjs(member.createdAt).format('MMMM YYYY'),
-              })}
-            </AppText>
-          </View>
-        </View>
+        )}
+        <AppText
+          size="title"
+          weight="bold"
+          tone="on-matcha"
+          numberOfLines={2}
+          className="max-w-full text-center"
+        >
+          {member.name ?? t('unnamedMember')}
+        </AppText>
+        <AppText
+          size="input"
+          weight="semibold"
+          tone="on-matcha-accent"
+          className="text-center"
+        >
+          {joinDetails([
+            TIER_NAMES[member.tier],
+            t('common:coins', { count: member.coinBalance }),
+          ])}
+        </AppText>
       </View>
       <MemberBarcode memberCode={member.memberCode} />
       <AppText
         size="secondary"
         tone="on-matcha-muted"
-        className="px-4 pb-3 pt-4 text-center"
+        className="px-6 pb-2 pt-3 text-center"
       >
         {t('hint')}
       </AppText>

@@ -21,7 +21,7 @@ export function GiftGreeting() {
         <Illustration scene="gift" width={76} />
       </View>
       <View className="flex-1 gap-0.5 pl-3">
-        <AppText size="row" weight="semibold">
+        <AppText size="row" weight="semibold" numberOfLines={3}>
           {t('greeting.title', {
             count: gift.amount,
             name: describeCounterparty(gift),

@@ -44,7 +44,6 @@ export function GiftResult({ gift }: { gift: Gift }) {
       }
     >
       <IllustratedHero
-        isFullHeight
         scene="gift"
         title={t(`status.${gift.status}`)}
         message={t(`result.${gift.status}`)}

@@ -1,5 +1,6 @@
 import type { Gift } from '@second-steep/domain/contracts/gift'
 import { formatInteger } from '@second-steep/domain/money'
+import { cx } from 'class-variance-authority'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -41,9 +42,14 @@ export const GiftRow = memo(function GiftRow({ gift }: { gift: Gift }) {
   const { icon, variant, sign, tone } = DIRECTION_STYLES[gift.direction]
   return (
     <Panel accessible role="article" className="mt-3 gap-3">
-      <View className="flex-row items-center gap-3">
+      <View
+        className={cx(
+          'flex-row items-center gap-x-3 gap-y-1',
+          isCompact && 'flex-wrap',
+        )}
+      >
         {!isCompact && <IconTile icon={icon} variant={variant} />}
-        <View className="flex-1">
+        <View className="max-w-full shrink grow">
           <AppText size="row" weight="semibold">
             {t(`direction.${gift.direction}`, {
               name: describeCounterparty(gift),
@@ -61,7 +67,7 @@ export const GiftRow = memo(function GiftRow({ gift }: { gift: Gift }) {
         </View>
       </View>
       {gift.message ? (
-        <View className="rounded-field bg-page px-3 py-2.5">
+        <View className="rounded-field bg-fill px-3 py-2.5">
           <AppText>{t('common:quoted', { text: gift.message })}</AppText>
         </View>
       ) : null}

@@ -1,7 +1,7 @@
-import { cx } from 'class-variance-authority'
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useIsCompact } from '@/hooks/use-is-compact'
 
 import { Illustration, type SceneName } from './illustration'
@@ -35,21 +35,13 @@ export function IllustratedBanner({ scene, title, message }: Props) {
   )
 }
 
-/** A tall banner. With `isFullHeight` it fills the screen's spare height. */
-export function IllustratedHero({
-  scene,
-  title,
-  message,
-  isFullHeight = false,
-}: Props & { isFullHeight?: boolean }) {
+/** A tall banner, which fills the screen's spare height. */
+export function IllustratedHero({ scene, title, message }: Props) {
+  const isCompact = useIsCompact()
+  useAnnouncement(title)
   return (
-    <View
-      className={cx(
-        'items-center justify-center gap-1.5 rounded-feature bg-matcha p-5',
-        isFullHeight && 'grow',
-      )}
-    >
-      <Illustration scene={scene} width={isFullHeight ? 248 : 190} />
+    <View className="grow items-center justify-center gap-1.5 rounded-feature bg-matcha p-5">
+      <Illustration scene={scene} width={isCompact ? 200 : 288} />
       <AppText
         role="heading"
         size="title"

@@ -21,7 +21,6 @@ export function GuestInvitation({ inviteCode }: { inviteCode: string | null }) {
   return (
     <>
       <IllustratedHero
-        isFullHeight
         scene="friends"
         title={t('join.headline')}
         message={t('join.message', { coins: REFERRAL_BONUS_COINS })}

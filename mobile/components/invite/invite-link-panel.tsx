@@ -29,7 +29,7 @@ export function InviteLinkPanel({ code, link }: ReferralSummary) {
           onPress={copyLink}
         />
       </InviteCodeRow>
-      <View className="rounded-field bg-page px-3 py-2.5">
+      <View className="rounded-field bg-fill px-3 py-2.5">
         <AppText selectable size="secondary" tone="muted">
           {link}
         </AppText>

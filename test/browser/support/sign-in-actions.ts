@@ -32,3 +32,10 @@ export async function signInThroughScreen(page, phone) {
   await getCodeField(page).fill(code)
   await expect(getCodeField(page)).toBeHidden()
 }
+
+/** Signs out from the open Profile screen. */
+export async function signOutThroughScreen(page) {
+  await getButton(page, 'Sign out').click()
+  await getButton(page.getByRole('dialog'), 'Sign out').click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+}

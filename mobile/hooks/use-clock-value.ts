@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react'
+
+import { getServerNowMs } from '@/lib/server-clock'
+
+const CLOCK_SAMPLE_INTERVAL_MS = 250
+
+function subscribeToClock(listener: () => void) {
+  const timer = setInterval(listener, CLOCK_SAMPLE_INTERVAL_MS)
+  return () => clearInterval(timer)
+}
+
+const skipSubscription = () => () => undefined
+
+/** Samples the server's clock, and re-renders when the selected value changes. */
+export function useClockValue<Value>(
+  select: (nowMs: number) => Value,
+  isRunning = true,
+): Value {
+  return useSyncExternalStore(
+    isRunning ? subscribeToClock : skipSubscription,
+    () => select(getServerNowMs()),
+  )
+}
