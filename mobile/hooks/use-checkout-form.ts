@@ -6,11 +6,13 @@ import {
 } from '@second-steep/domain/contracts/user'
 import { customTipSchema } from '@second-steep/domain/custom-tip'
 import { calculateTipCents } from '@second-steep/domain/money'
+import { isBelowMinimumCharge } from '@second-steep/domain/payment-choice'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import * as z from 'zod'
 
 import { type BagReview, useBagReview } from './use-bag-review'
+import { useCafe } from './use-catalog'
 import { usePaymentChoice } from './use-payment-choice'
 import { usePlaceOrder } from './use-place-order'
 
@@ -66,6 +68,8 @@ export function useCheckoutForm(user: User) {
     tipChoice === 'custom'
       ? (customTip.data ?? 0)
       : calculateTipCents(bag.totals.subtotalCents, tipChoice)
+  const totalCents = bag.totals.totalCents + tipCents
+  const minimumCents = useCafe().data?.minimumChargeCents ?? 0
 
   function selectTip(choice: TipChoice) {
     if (choice !== 'custom') resetField('customTip')
@@ -88,7 +92,9 @@ export function useCheckoutForm(user: User) {
     selectTip,
     isTipValid: customTip.success,
     tipCents,
-    totalCents: bag.totals.totalCents + tipCents,
+    totalCents,
+    minimumCents,
+    isBelowMinimum: isBelowMinimumCharge(totalCents, minimumCents),
     submitOrder,
   }
 }

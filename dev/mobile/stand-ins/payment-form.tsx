@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text'
 import { Chip } from '@/components/ui/chip'
 import { Icon } from '@/components/ui/icon'
 import { PillButton } from '@/components/ui/pill-button'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import type { TokenRequest } from '@/services/card-entry'
 
 import { createCardToken } from '../../server/card-token'
@@ -35,6 +36,7 @@ const CARDS = [
 type Card = (typeof CARDS)[number]
 
 function CardFace({ card, isWallet }: { card: Card; isWallet: boolean }) {
+  const isCompact = useIsCompact()
   return (
     <View className="min-h-44 justify-between gap-4 rounded-feature bg-matcha p-5">
       <View className="flex-row items-center justify-between">
@@ -43,7 +45,11 @@ function CardFace({ card, isWallet }: { card: Card; isWallet: boolean }) {
           {card.brand}
         </AppText>
       </View>
-      <AppText size="heading" weight="semibold" tone="on-matcha">
+      <AppText
+        size={isCompact ? 'input' : 'heading'}
+        weight="semibold"
+        tone="on-matcha"
+      >
         {isWallet ? `•••• ${card.number.slice(-4)}` : card.number}
       </AppText>
       <View className="flex-row justify-between">

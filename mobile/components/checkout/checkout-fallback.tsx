@@ -1,27 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { LoadFailure } from '@/components/ui/load-failure'
-import { PillButton } from '@/components/ui/pill-button'
 import { SignInPrompt } from '@/components/ui/sign-in-prompt'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
-import { StateMessage } from '@/components/ui/state-message'
 import { useMember } from '@/hooks/use-member'
-import { useOpenTab } from '@/hooks/use-open-tab'
 import { useIsSignedIn } from '@/stores/session.store'
-
-export function EmptyCheckout() {
-  const { t } = useTranslation('checkout')
-  const openTab = useOpenTab()
-  return (
-    <StateMessage
-      icon="bag-handle-outline"
-      title={t('empty.title')}
-      message={t('empty.message')}
-    >
-      <PillButton label={t('empty.action')} onPress={() => openTab('Menu')} />
-    </StateMessage>
-  )
-}
 
 /** The guest, error or loading state of Checkout. */
 export function CheckoutFallback() {

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon'
 import { Tappable } from '@/components/ui/tappable'
 import { MODE_ICONS } from '@/constants/mode-icons'
 import type { BagReview } from '@/hooks/use-bag-review'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import { describeFulfilment } from '@/lib/describe-order'
 
 export function FulfilmentPanel({
@@ -16,13 +17,16 @@ export function FulfilmentPanel({
   onPress(): void
 }) {
   const { t } = useTranslation()
+  const isCompact = useIsCompact()
   return (
     <Tappable
       role="button"
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-card bg-card p-4"
     >
-      <Icon name={MODE_ICONS[bag.mode]} size={22} tone="accent-ink" />
+      {!isCompact && (
+        <Icon name={MODE_ICONS[bag.mode]} size={22} tone="accent-ink" />
+      )}
       <View className="flex-1 gap-0.5">
         <AppText size="row" weight="semibold">
           {describeFulfilment(bag)}

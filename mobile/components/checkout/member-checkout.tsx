@@ -3,8 +3,10 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { EmptyBag } from '@/components/bag/empty-bag'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { ClosedNotice } from '@/components/location/closed-notice'
+import { LocationChangeNotice } from '@/components/location/location-change-notice'
 import { LocationSheet } from '@/components/location/location-sheet'
 import { CoinStrip } from '@/components/order/coin-strip'
 import { useCheckoutForm } from '@/hooks/use-checkout-form'
@@ -12,7 +14,6 @@ import { usePaymentAttempt } from '@/hooks/use-payment-recovery'
 import { clearCheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
 
 import { CheckingPayment } from './checking-payment'
-import { EmptyCheckout } from './checkout-fallback'
 import { FulfilmentPanel } from './fulfilment-panel'
 import { NamePanel } from './name-panel'
 import { PayButton } from './pay-button'
@@ -36,7 +37,7 @@ export function MemberCheckout({ user }: { user: User }) {
   if (isChecking || bag.blocker === 'empty') {
     return (
       <StackScreen title={t('title')}>
-        {isChecking ? <CheckingPayment /> : <EmptyCheckout />}
+        {isChecking ? <CheckingPayment /> : <EmptyBag />}
       </StackScreen>
     )
   }
@@ -56,6 +57,7 @@ export function MemberCheckout({ user }: { user: User }) {
         style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}
       >
         <ClosedNotice />
+        <LocationChangeNotice />
         <PriceChangeNotice lines={bag.lines} />
         <FulfilmentPanel bag={bag} onPress={openSheet} />
         {form.hasNameField && <NamePanel form={form} />}

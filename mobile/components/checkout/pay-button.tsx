@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { formatCents } from '@second-steep/domain/money'
-import { isBelowMinimumCharge } from '@second-steep/domain/payment-choice'
 import { useTranslation } from 'react-i18next'
 
-import { Notice } from '@/components/ui/notice'
 import { PillButton } from '@/components/ui/pill-button'
-import { useCafe } from '@/hooks/use-catalog'
 import type { CheckoutForm } from '@/hooks/use-checkout-form'
 import { useCheckoutStore } from '@/stores/checkout.store'
 
@@ -19,10 +16,8 @@ export function PayButton({ form, onChangeFulfilment }: Props) {
   const { t } = useTranslation('checkout')
   const navigation = useNavigation()
   const isSubmitting = useCheckoutStore((state) => state.isSubmitting)
-  const minimumCents = useCafe().data?.minimumChargeCents ?? 0
   const { bag, payment, totalCents } = form
-  const isBelowMinimum = isBelowMinimumCharge(totalCents, minimumCents)
-  const minimum = { amount: formatCents(minimumCents) }
+  const minimum = { amount: formatCents(form.minimumCents) }
 
   function getBlockedProps() {
     const label = bag.blockerMessage
@@ -40,7 +35,7 @@ export function PayButton({ form, onChangeFulfilment }: Props) {
     }
     if (label) return { label, isDisabled: true }
     if (!form.isTipValid) return { label: t('blocked.tip'), isDisabled: true }
-    if (isBelowMinimum)
+    if (form.isBelowMinimum)
       return { label: t('blocked.minimum', minimum), isDisabled: true }
     return null
   }
@@ -49,24 +44,16 @@ export function PayButton({ form, onChangeFulfilment }: Props) {
   const blockedProps = isSubmitting ? null : getBlockedProps()
   const needsPayment = totalCents > 0
   return (
-    <>
-      {isBelowMinimum && (
-        <Notice
-          title={t('minimum.title', minimum)}
-          message={t('minimum.message')}
-        />
-      )}
-      <PillButton
-        label={
-          needsPayment
-            ? t('pay', { amount: formatCents(totalCents) })
-            : t('placeOrder')
-        }
-        icon={needsPayment && !blockedProps ? 'lock-closed' : undefined}
-        isBusy={isSubmitting || (needsPayment && payment.cardsQuery.isPending)}
-        onPress={() => form.submitOrder()}
-        {...blockedProps}
-      />
-    </>
+    <PillButton
+      label={
+        needsPayment
+          ? t('pay', { amount: formatCents(totalCents) })
+          : t('placeOrder')
+      }
+      icon={needsPayment && !blockedProps ? 'lock-closed' : undefined}
+      isBusy={isSubmitting || (needsPayment && payment.cardsQuery.isPending)}
+      onPress={() => form.submitOrder()}
+      {...blockedProps}
+    />
   )
 }

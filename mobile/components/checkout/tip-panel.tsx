@@ -9,6 +9,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Chip } from '@/components/ui/chip'
 import { ControlledField } from '@/components/ui/controlled-field'
+import { Notice } from '@/components/ui/notice'
 import { Panel } from '@/components/ui/panel'
 import type { CheckoutForm } from '@/hooks/use-checkout-form'
 
@@ -56,6 +57,12 @@ export function TipPanel({ form }: { form: CheckoutForm }) {
           inputMode="decimal"
           enterKeyHint="done"
           autoFocus
+        />
+      )}
+      {form.isBelowMinimum && (
+        <Notice
+          title={t('minimum.title', { amount: formatCents(form.minimumCents) })}
+          message={t('minimum.message')}
         />
       )}
     </Panel>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { PaymentOutcomeNotice } from '@/components/checkout/payment-outcome-notice'
@@ -30,6 +30,8 @@ function CheckingPaymentCard({ onPress }: { onPress(): void }) {
 export function ActiveOrderCards() {
   const { t } = useTranslation('checkout')
   const navigation = useNavigation()
+  // Under Checkout, a second copy of the notice would be announced too.
+  const isFocused = useIsFocused()
   const { data: orders = [] } = useActiveOrders(useOrderPollInterval())
   const isChecking = usePaymentAttempt().status === 'checking'
   const hasPendingOrder = orders.some(
@@ -38,13 +40,15 @@ export function ActiveOrderCards() {
   const openCheckout = () => navigation.navigate('Checkout')
   return (
     <>
-      <PaymentOutcomeNotice>
-        <TextButton
-          className="-my-2 self-start"
-          label={t('resume')}
-          onPress={openCheckout}
-        />
-      </PaymentOutcomeNotice>
+      {isFocused && (
+        <PaymentOutcomeNotice>
+          <TextButton
+            className="-my-2 self-start"
+            label={t('resume')}
+            onPress={openCheckout}
+          />
+        </PaymentOutcomeNotice>
+      )}
       {isChecking && !hasPendingOrder && (
         <CheckingPaymentCard onPress={openCheckout} />
       )}

@@ -7,7 +7,7 @@ import { AppText, type AppTextProps } from '@/components/ui/app-text'
 import { useRemainingSeconds } from '@/hooks/use-order-progress'
 
 // The typeface has no tabular figures, so each character gets a fixed cell.
-const DIGIT_WIDTH_EM = 0.7
+const DIGIT_WIDTH_EM = 0.72
 const COLON_WIDTH_EM = 0.34
 const LINE_HEIGHT_EM = 1.25
 

@@ -20,12 +20,14 @@ import { StatusPanel } from './status-panel'
 export function OrderTracker({ order }: { order: Order }) {
   const { t } = useTranslation('tracking')
   const earnsCoins = order.coinsEarned > 0 && !isOrderReversed(order)
-  const coinsKey = isFulfilledStatus(order.status)
-    ? 'coinsEarned'
-    : 'coinsPending'
+  const isFulfilled = isFulfilledStatus(order.status)
+  const coins = { count: order.coinsEarned }
   return (
     <>
       <StatusPanel order={order} />
+      {earnsCoins && isFulfilled && (
+        <CoinStrip message={t('coinsEarned', coins)} />
+      )}
       <RefundNotice order={order} />
       {hasPendingCoins(order.status) && <PushPrompt />}
       <Panel className="gap-3">
@@ -38,8 +40,8 @@ export function OrderTracker({ order }: { order: Order }) {
           value={formatCents(order.totalCents)}
         />
       </Panel>
-      {earnsCoins && (
-        <CoinStrip message={t(coinsKey, { count: order.coinsEarned })} />
+      {earnsCoins && !isFulfilled && (
+        <CoinStrip message={t('coinsPending', coins)} />
       )}
       <CancelOrderAction order={order} />
     </>

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { Tappable } from '@/components/ui/tappable'
+import { useIsCompact } from '@/hooks/use-is-compact'
 
 interface Props {
   pictureUrl: string | null | undefined
@@ -23,6 +24,7 @@ export function StatusCard({
   isHighlighted = false,
   onPress,
 }: Props) {
+  const isCompact = useIsCompact()
   return (
     <Tappable
       role="button"
@@ -32,7 +34,9 @@ export function StatusCard({
         isHighlighted ? 'bg-success-tint' : 'bg-card',
       )}
     >
-      <ItemPicture url={pictureUrl} className="h-12 w-12 rounded-field" />
+      {!isCompact && (
+        <ItemPicture url={pictureUrl} className="h-12 w-12 rounded-field" />
+      )}
       <View className="flex-1 gap-0.5">
         <AppText size="row" weight="semibold">
           {title}

@@ -2,6 +2,7 @@ import type { Order } from '@second-steep/domain/contracts/order'
 import { getRemainingFraction } from '@second-steep/domain/countdown'
 import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
@@ -50,13 +51,24 @@ export function StatusRing({
   if (phase === 'ready' || phase === 'completed') {
     return (
       <ProgressRing fraction={1} color="success">
-        <Icon name="checkmark-circle" size={40} tone="success" />
-        <AppText tone="muted" className="mt-1">
-          {t('orderNumber')}
-        </AppText>
-        <AppText size="balance" weight="bold">
-          {order.number}
-        </AppText>
+        <View className="h-40 w-40 items-center justify-center rounded-full bg-matcha">
+          <Icon name="checkmark-circle" size={28} tone="on-matcha-accent" />
+          <AppText
+            tone="on-matcha-muted"
+            allowFontScaling={false}
+            className="mt-1"
+          >
+            {t('orderNumber')}
+          </AppText>
+          <AppText
+            size="balance"
+            weight="bold"
+            tone="on-matcha"
+            allowFontScaling={false}
+          >
+            {order.number}
+          </AppText>
+        </View>
       </ProgressRing>
     )
   }
