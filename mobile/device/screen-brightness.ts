@@ -11,21 +11,28 @@ const androidBrightness: ScreenBrightness = {
   restoreBrightness: () => Brightness.restoreSystemBrightnessAsync(),
 }
 
-// A promise, so that a restore during the read still runs after the maximize.
-let originalLevel: Promise<number> | null = null
+let originalLevel: number | null = null
+let lastChange = Promise.resolve()
+
+/** Serializes changes, so that the maximum is never read as `originalLevel`. */
+function enqueueChange(applyChange: () => Promise<void>) {
+  lastChange = lastChange.then(applyChange, applyChange)
+  return lastChange
+}
 
 // iOS changes the system's brightness, so the original level is written back.
 const iosBrightness: ScreenBrightness = {
-  async maximizeBrightness() {
-    originalLevel ??= Brightness.getBrightnessAsync()
-    await originalLevel
-    await Brightness.setBrightnessAsync(MAX_BRIGHTNESS)
-  },
-  async restoreBrightness() {
-    const level = originalLevel
-    originalLevel = null
-    if (level) await Brightness.setBrightnessAsync(await level)
-  },
+  maximizeBrightness: () =>
+    enqueueChange(async () => {
+      originalLevel ??= await Brightness.getBrightnessAsync()
+      await Brightness.setBrightnessAsync(MAX_BRIGHTNESS)
+    }),
+  restoreBrightness: () =>
+    enqueueChange(async () => {
+      if (originalLevel === null) return
+      await Brightness.setBrightnessAsync(originalLevel)
+      originalLevel = null
+    }),
 }
 
 export const screenBrightness =
