@@ -1,8 +1,8 @@
 import { SIGN_IN_CODE_LENGTH } from './limits'
-import { type CountryCode, formatPartialPhone } from './phone'
+import { type CountryCode, formatPartialPhone, parsePhone } from './phone'
 import { normalizeTypedValue } from './text'
 
-const TRAILING_SEPARATORS = /[\s()-]+$/
+const LAST_CHARACTER_WITH_SEPARATORS = /[\s()-]*.[\s()-]*$/
 
 function extractDigits(text: string): string {
   return normalizeTypedValue(text).replace(/\D/g, '')
@@ -10,16 +10,16 @@ function extractDigits(text: string): string {
 
 /**
  * Formats a phone field whose value changed from `previousText` to `text`.
- * An edit before the end is returned unchanged, so the caret does not move.
+ * An unfinished edit before the end is not reformatted, so the caret stays.
  */
 export function formatPhoneInput(
   previousText: string,
   text: string,
   country: CountryCode,
 ): string {
-  if (previousText.startsWith(text))
-    return text.replace(TRAILING_SEPARATORS, '')
-  if (!text.startsWith(previousText)) return text
+  if (text === previousText.slice(0, -1))
+    return previousText.replace(LAST_CHARACTER_WITH_SEPARATORS, '')
+  if (!text.startsWith(previousText) && !parsePhone(text, country)) return text
 
   // The formatter drops an extension or a second number; validation names those.
   const formattedText = formatPartialPhone(text, country)
