@@ -23,17 +23,19 @@ export function useFulfilmentForm(
   onConfirmed: (choice: FulfilmentChoice) => void,
 ) {
   const bag = useBagStore()
-  const { control, formState, getValues, handleSubmit, reset, setValue } =
-    useForm({
-      resolver: zodResolver(fulfilmentFormSchema),
-      mode: 'onChange',
-      defaultValues: {
-        locationId: bag.locationId ?? '',
-        mode: resolveMode(useCurrentLocation(), bag.mode),
-        tableNumber: String(bag.tableNumber ?? ''),
-      },
-    })
-  const [locationId, mode] = useWatch({ control, name: ['locationId', 'mode'] })
+  const { control, handleSubmit, reset, setValue } = useForm({
+    resolver: zodResolver(fulfilmentFormSchema),
+    mode: 'onChange',
+    defaultValues: {
+      locationId: bag.locationId ?? '',
+      mode: resolveMode(useCurrentLocation(), bag.mode),
+      tableNumber: String(bag.tableNumber ?? ''),
+    },
+  })
+  const [locationId, mode, tableNumber] = useWatch({
+    control,
+    name: ['locationId', 'mode', 'tableNumber'],
+  })
   const isMoving = locationId !== bag.locationId
   const menuQuery = useQuery(getMenuQuery(locationId))
 
@@ -46,9 +48,11 @@ export function useFulfilmentForm(
 
   const menuCheck = useMutation({
     async mutationFn() {
-      if (!isMoving) return undefined
+      if (!isMoving || !menuQuery.isStale) return menuQuery.data
       // After a failed refetch, `data` is the cached menu if there is one.
-      const { data: menu, error } = await menuQuery.refetch()
+      const { data: menu, error } = await menuQuery.refetch({
+        cancelRefetch: false,
+      })
       if (!menu) throw error
       return menu
     },
@@ -69,7 +73,7 @@ export function useFulfilmentForm(
     menuCheck.reset()
     reset({
       locationId: location.id,
-      mode: resolveMode(location, getValues('mode')),
+      mode: resolveMode(location, mode),
       tableNumber: '',
     })
   }
@@ -78,7 +82,12 @@ export function useFulfilmentForm(
     control,
     locationId,
     mode,
-    isTableMissing: mode === 'dineIn' && !formState.isValid,
+    // formState.isValid resolves asynchronously, which makes the button flicker.
+    isTableMissing: !fulfilmentFormSchema.safeParse({
+      locationId,
+      mode,
+      tableNumber,
+    }).success,
     removedLines: findRemovedLines(menuQuery.data),
     isConfirming: menuCheck.isPending,
     error: menuCheck.error,

@@ -4,7 +4,7 @@ import {
   parseSearchTerms,
   searchMenu,
 } from '@second-steep/domain/search'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useDebounce } from 'use-debounce'
 
 const DEBOUNCE_MS = 150
@@ -18,8 +18,13 @@ function isSearchable(text: string): boolean {
  * `text` is too short to search, `query` is empty and `results` is null.
  */
 export function useMenuSearch(entries: readonly MenuEntry[], text: string) {
-  const [debouncedText] = useDebounce(text, DEBOUNCE_MS)
-  // Clearing the field takes effect without the delay.
+  const [debouncedText, debounce] = useDebounce(text, DEBOUNCE_MS)
+
+  // Clearing skips the delay, so the next search never shows the old results.
+  useEffect(() => {
+    if (!isSearchable(text)) debounce.flush()
+  }, [text, debounce])
+
   const isSearching = isSearchable(text) && isSearchable(debouncedText)
   const query = isSearching ? debouncedText.trim() : ''
 

@@ -7,9 +7,9 @@ import { t } from 'i18next'
 
 import { formatClockTime } from './format-time'
 
-/** Formats "HH:mm" on a date without a clock change in any time zone. */
+/** "07:00" is "7 AM". The date has no clock change in any time zone. */
 function formatWallClock(time: string): string {
-  return formatClockTime(`2001-01-10T${time}`)
+  return formatClockTime(`2001-01-10T${time}`).replace(':00', '')
 }
 
 function describeRange({ open, close }: HoursRange): string {
@@ -25,7 +25,7 @@ export function formatWeekday(day: number): string {
   return dayjs().day(day).format('dddd')
 }
 
-/** One text for each range of `day`, such as "7:00 AM – 6:00 PM". */
+/** One text for each range of `day`, such as "7 AM – 6:30 PM". */
 export function describeDayHours(hours: HoursRange[], day: number): string[] {
   const ranges = hours
     .filter((range) => range.day === day)

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next'
 import { BagFooter } from '@/components/bag/bag-footer'
 import { BagFullNotice } from '@/components/bag/bag-full-notice'
 import { BagLines } from '@/components/bag/bag-lines'
+import { EmptyBag } from '@/components/bag/empty-bag'
 import { UncheckedNotice } from '@/components/bag/unchecked-notice'
 import { ReorderNotice } from '@/components/history/reorder-notice'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { OrderingNotices } from '@/components/location/ordering-notices'
 import { PillButton } from '@/components/ui/pill-button'
-import { StateMessage } from '@/components/ui/state-message'
 import { useBagReview } from '@/hooks/use-bag-review'
 import { useLineActions } from '@/hooks/use-line-actions'
 import { useOpenTab } from '@/hooks/use-open-tab'
 
 export function BagScreen() {
-  const { t } = useTranslation(['bag', 'common'])
+  const { t } = useTranslation('bag')
   const openTab = useOpenTab()
   const review = useBagReview()
   const actions = useLineActions()
@@ -34,16 +34,7 @@ export function BagScreen() {
       {review.blocker === 'unchecked' && <UncheckedNotice />}
       <BagLines lines={review.lines} actions={actions} />
       {isEmpty ? (
-        <StateMessage
-          icon="bag-handle-outline"
-          title={t('blocker.empty')}
-          message={t('empty.message')}
-        >
-          <PillButton
-            label={t('common:tabs.Menu')}
-            onPress={() => openTab('Menu')}
-          />
-        </StateMessage>
+        <EmptyBag />
       ) : (
         <PillButton
           label={t('addMore')}

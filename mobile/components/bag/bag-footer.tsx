@@ -55,7 +55,9 @@ export function BagFooter({ review }: Props) {
   const { blocker, totals } = review
   const needsSheet =
     blocker === 'tableRequired' || blocker === 'modeUnavailable'
-  const disabledLabel = needsSheet ? null : review.blockerMessage
+  const blockerLabel =
+    blocker === 'lineProblem' ? t('needsAttention') : review.blockerMessage
+  const disabledLabel = needsSheet ? null : blockerLabel
 
   function openCheckout() {
     if (isSignedIn) navigation.navigate('Checkout')
@@ -79,6 +81,12 @@ export function BagFooter({ review }: Props) {
           label={t('common:totals.subtotal')}
           value={formatCents(totals.subtotalCents)}
         />
+        {review.coinsSpent > 0 && (
+          <ValueRow
+            label={t('coinsSpent')}
+            value={t('common:coins', { count: review.coinsSpent })}
+          />
+        )}
         <ValueRow
           label={t('common:totals.tax')}
           value={formatCents(totals.taxCents)}

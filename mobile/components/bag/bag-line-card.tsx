@@ -37,7 +37,7 @@ function RewardMark({ reward }: Pick<BagLineProps, 'reward'>) {
 function LineControls({ line, reward, actions }: BagLineProps) {
   const { t } = useTranslation('bag')
   return (
-    <View className="mt-auto flex-row flex-wrap items-center justify-between">
+    <View className="mt-auto flex-row flex-wrap items-center justify-between pt-1">
       <TextButton
         label={t('line.edit')}
         size="secondary"
@@ -73,7 +73,7 @@ export function BagLineCard(props: BagLineProps) {
           isGreyed={problem !== null}
           className={cx(
             'rounded-field',
-            isCompact ? 'h-16 w-16' : 'h-[88px] w-[88px]',
+            isCompact ? 'h-16 w-16' : 'h-[92px] w-[92px]',
           )}
         />
         <View className="flex-1 gap-0.5 pr-1">

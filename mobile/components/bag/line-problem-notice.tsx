@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Notice } from '@/components/ui/notice'
-import { TextButton } from '@/components/ui/text-button'
+import { PillButton } from '@/components/ui/pill-button'
 
 import type { BagLineProps } from './bag-line-props'
 
@@ -19,59 +19,57 @@ function getSubjectName(problem: BagLineProblem, line: BagLine) {
   return undefined
 }
 
-function RemedyButton({ problem, line, reward, actions, onSwap }: Props) {
-  const { t } = useTranslation('bag')
+/** The action that keeps the line in the bag, if there is one. */
+function findRemedy({ problem, line, reward, actions, onSwap }: Props) {
   switch (problem.reason) {
     case 'itemRemoved':
     case 'itemSoldOut':
-      return (
-        reward && (
-          <TextButton
-            label={t('line.swap')}
-            tone="ink"
-            onPress={() => onSwap(line.id, reward)}
-          />
-        )
-      )
+      if (!reward) return null
+      return { name: 'swap', apply: () => onSwap(line.id, reward) } as const
     case 'rewardIneligible':
     case 'rewardUncovered':
     case 'rewardLimitReached':
-      return (
-        <TextButton
-          label={t('line.payInstead')}
-          tone="ink"
-          onPress={() => actions.setLineReward(line, null)}
-        />
-      )
+      return {
+        name: 'payInstead',
+        apply: () => actions.setLineReward(line, null),
+      } as const
     default:
-      return (
-        <TextButton
-          label={t('line.chooseAgain')}
-          tone="ink"
-          onPress={() => actions.editLine(line)}
-        />
-      )
+      return {
+        name: 'chooseAgain',
+        apply: () => actions.editLine(line),
+      } as const
   }
 }
 
 export function LineProblemNotice(props: Props) {
   const { problem, line, actions } = props
   const { t } = useTranslation('bag')
+  const remedy = findRemedy(props)
   return (
-    <Notice
-      variant="danger"
-      title={t(`problem.${problem.reason}`, {
-        name: getSubjectName(problem, line),
-      })}
-    >
-      <View className="-mb-3 -mt-1 flex-row flex-wrap gap-x-5">
-        <RemedyButton {...props} />
-        <TextButton
+    <>
+      <Notice
+        variant="danger"
+        title={t(`problem.${problem.reason}`, {
+          name: getSubjectName(problem, line),
+        })}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <PillButton
           label={t('line.remove')}
-          tone="danger"
+          variant="secondary"
+          size="small"
           onPress={() => actions.removeLine(line.id)}
+          className="grow"
         />
+        {remedy && (
+          <PillButton
+            label={t(`line.${remedy.name}`)}
+            size="small"
+            onPress={remedy.apply}
+            className="grow"
+          />
+        )}
       </View>
-    </Notice>
+    </>
   )
 }

@@ -1,7 +1,7 @@
 import { MAX_REQUEST_LENGTH } from '@second-steep/domain/limits'
 import type { MenuEntry } from '@second-steep/domain/menu-index'
 import { countCodePoints } from '@second-steep/domain/text'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   type NativeScrollEvent,
@@ -25,8 +25,7 @@ import { ItemRewardChoice } from './item-reward-choice'
 import { ItemSummary } from './item-summary'
 import { OptionGroup } from './option-group'
 
-/** The header's height plus the card's overlap with the picture. */
-const HEADER_CLEARANCE = 76
+const HEADER_HEIGHT = 52
 
 interface Props {
   entry: MenuEntry
@@ -38,15 +37,15 @@ export function ItemEditor({ entry, params }: Props) {
   const insets = useScreenInsets()
   const form = useItemForm(entry, params)
   const { status, saveLine } = useSaveLine(params.lineId)
+  const cardOffsetRef = useRef(Infinity)
   const [isPictureHidden, setIsPictureHidden] = useState(false)
 
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const pictureHeight = nativeEvent.layoutMeasurement.width
     setIsPictureHidden(
       nativeEvent.contentOffset.y >
-        pictureHeight - insets.top - HEADER_CLEARANCE,
+        cardOffsetRef.current - insets.top - HEADER_HEIGHT,
     )
   }
 
@@ -67,9 +66,14 @@ export function ItemEditor({ entry, params }: Props) {
           previewUrl={entry.thumbnailUrl}
           placeholderColor={entry.imageColor}
           isGreyed={!entry.available}
-          className="aspect-square w-full"
+          className={entry.imageUrl ? 'aspect-square w-full' : 'h-52 w-full'}
         />
-        <View className="-mt-6 gap-5 rounded-t-feature bg-card p-4 pt-5">
+        <View
+          className="-mt-6 gap-5 rounded-t-feature bg-card p-4 pt-5"
+          onLayout={({ nativeEvent }) => {
+            cardOffsetRef.current = nativeEvent.layout.y
+          }}
+        >
           <ItemSummary entry={entry} form={form} />
           {entry.available && (
             <ItemRewardChoice

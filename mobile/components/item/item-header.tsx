@@ -1,11 +1,29 @@
 import { cx } from 'class-variance-authority'
+import { LinearGradient } from 'expo-linear-gradient'
 import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BackButton } from '@/components/navigation/back-button'
 import { AppText } from '@/components/ui/app-text'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
+import { usePalette } from '@/providers/palette-provider'
 
-const styles = StyleSheet.create({ floating: { pointerEvents: 'box-none' } })
+const styles = StyleSheet.create({
+  floating: { pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+})
+
+/** Keeps the status bar readable over any picture. */
+function StatusBarScrim() {
+  const { top: height } = useSafeAreaInsets()
+  const { card } = usePalette()
+  return (
+    <LinearGradient
+      colors={[`${card}B3`, `${card}00`]}
+      style={[styles.scrim, { height }]}
+    />
+  )
+}
 
 interface Props {
   title: string
@@ -23,6 +41,7 @@ export function ItemHeader({ title, isOpaque }: Props) {
       )}
       style={[{ paddingTop: insets.top }, !isOpaque && styles.floating]}
     >
+      {!isOpaque && <StatusBarScrim />}
       <BackButton />
       {isOpaque && (
         <AppText

@@ -1,6 +1,9 @@
 import type { MenuEntry } from '@second-steep/domain/menu-index'
 import { formatCents } from '@second-steep/domain/money'
-import { listAllergens } from '@second-steep/domain/options'
+import {
+  getDefaultOptionIds,
+  listAllergens,
+} from '@second-steep/domain/options'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -43,13 +46,17 @@ function ItemPrice({ entry, form }: Props) {
   )
 }
 
-function ItemDiets({ entry }: Pick<Props, 'entry'>) {
+function ItemDiets({ entry, form }: Props) {
   const { t } = useTranslation(['item', 'menu'])
   const diets = joinDetails(entry.diets.map((diet) => t(`menu:diet.${diet}`)))
+  const defaultOptionIds = getDefaultOptionIds(entry)
+  const isStandard = form.optionIds.every((id) => defaultOptionIds.includes(id))
+  // The diets hold only for the defaults, so a customised item is not green.
+  const tone = isStandard ? 'success' : 'muted'
   return (
     <View className="flex-row gap-1.5">
-      <Icon name="leaf-outline" size={16} tone="success" />
-      <AppText size="secondary" tone="success" className="flex-1">
+      <Icon name="leaf-outline" size={16} tone={tone} />
+      <AppText size="secondary" tone={tone} className="flex-1">
         {entry.groups.length > 0 ? t('dietsAsStandard', { diets }) : diets}
       </AppText>
     </View>
@@ -59,7 +66,9 @@ function ItemDiets({ entry }: Pick<Props, 'entry'>) {
 export function ItemSummary({ entry, form }: Props) {
   const { t } = useTranslation(['item', 'common'])
   const allergens = describeAllergens(listAllergens(entry, form.optionIds))
-  const { reward } = form.rewardOffer
+  const { reward, status } = form.rewardOffer
+  // An affordable reward has its own control below the summary.
+  const showsRewardTag = entry.available && status !== 'available'
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -77,7 +86,7 @@ export function ItemSummary({ entry, form }: Props) {
           <Tag variant="danger" label={t('common:soldOut')} />
         )}
         {allergens ? <Tag label={allergens} /> : null}
-        {reward && entry.available && (
+        {reward && showsRewardTag && (
           <Tag
             variant="accent"
             label={t('reward.tag', { count: reward.costCoins })}

@@ -67,7 +67,7 @@ export function MenuBrowser({
       {searchText !== null && !results && (
         <RecentSearches onSearch={setSearchText} />
       )}
-      {/* The key resets the scroll position when the list's contents change. */}
+      {/* The key resets the scroll position for a new location or filter. */}
       <View key={[locationId, ...diets].join()} className="flex-1">
         {results && (
           <SearchMatches

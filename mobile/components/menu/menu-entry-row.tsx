@@ -96,6 +96,7 @@ export const MenuEntryRow = memo(function MenuEntryRow({
             size="secondary"
             tone="muted"
             numberOfLines={2}
+            className="mb-1"
           />
           <View className="mt-auto min-h-9 flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText

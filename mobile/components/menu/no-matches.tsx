@@ -46,7 +46,7 @@ export function NoMatches({
         {suggestions.length > 0 ? t('search.didYouMean') : hint}
       </AppText>
       {suggestions.length > 0 && (
-        <View className="w-full flex-row flex-wrap justify-center gap-2">
+        <View className="mt-1 w-full flex-row flex-wrap justify-center gap-2">
           {suggestions.map((suggestion) => (
             <PillButton
               key={suggestion}

@@ -54,9 +54,11 @@ export const SearchMatches = memo(function SearchMatches({
         <>
           <MenuNotices />
           <View className="flex-row flex-wrap items-center gap-2 pb-3 pt-1">
-            <AppText size="secondary" tone="muted" className="grow">
-              {countLabel}
-            </AppText>
+            {results.length > 0 && (
+              <AppText size="secondary" tone="muted" className="grow">
+                {countLabel}
+              </AppText>
+            )}
             {searchCategories(listCategories(entries), query).map(
               (category) => (
                 <PillButton
