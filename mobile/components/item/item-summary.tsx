@@ -80,7 +80,7 @@ export function ItemSummary({ entry, form }: Props) {
       {entry.description !== '' && (
         <AppText tone="muted">{entry.description}</AppText>
       )}
-      {entry.diets.length > 0 && <ItemDiets entry={entry} />}
+      {entry.diets.length > 0 && <ItemDiets entry={entry} form={form} />}
       <View className="flex-row flex-wrap gap-1.5">
         {!entry.available && (
           <Tag variant="danger" label={t('common:soldOut')} />
