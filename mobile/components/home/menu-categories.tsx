@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { MenuItem } from '@second-steep/domain/contracts/menu'
+import { cx } from 'class-variance-authority'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -10,6 +11,7 @@ import { SectionHead } from '@/components/ui/section-head'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
 import { useCurrentMenu } from '@/hooks/use-catalog'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import { useOpenTab } from '@/hooks/use-open-tab'
 import { joinDetails } from '@/lib/describe-order'
 
@@ -22,6 +24,7 @@ function CategoryTile({
 }) {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
+  const isCompact = useIsCompact()
   const coverItem =
     items.find((item) => item.available && item.thumbnailUrl) ?? items[0]
   const itemCountText = t('categories.itemCount', { count: items.length })
@@ -32,7 +35,10 @@ function CategoryTile({
       onPress={() =>
         navigation.navigate('Tabs', { screen: 'Menu', params: { category } })
       }
-      className="w-[132px] rounded-card bg-card p-1.5"
+      className={cx(
+        'rounded-card bg-card p-1.5',
+        isCompact ? 'w-[120px]' : 'w-[140px]',
+      )}
     >
       <ItemPicture
         url={coverItem?.thumbnailUrl ?? null}

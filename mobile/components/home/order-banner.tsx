@@ -13,7 +13,7 @@ export function OrderBanner() {
   const openTab = useOpenTab()
   const isCompact = useIsCompact()
   return (
-    <View className="aspect-[2/1] w-full overflow-hidden rounded-feature bg-on-matcha">
+    <View className="aspect-[2/1] w-full overflow-hidden rounded-feature">
       <Image
         accessibilityLabel=""
         source={heroPicture}
@@ -22,11 +22,11 @@ export function OrderBanner() {
       />
       <View className="flex-1 items-start justify-between p-4">
         <AppText
-          size={isCompact ? 'section' : 'title'}
+          size={isCompact ? 'header' : 'title'}
           weight="bold"
           tone="on-accent"
           // A larger title would overlap the drinks in the picture.
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
         >
           {t('banner.title')}
         </AppText>

@@ -6,7 +6,6 @@ import { View } from 'react-native'
 
 import { HighlightedText } from '@/components/menu/highlighted-text'
 import { AppText } from '@/components/ui/app-text'
-import { Icon } from '@/components/ui/icon'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { Tag } from '@/components/ui/tag'
 import { Tappable } from '@/components/ui/tappable'
@@ -50,22 +49,23 @@ export const ChoiceTile = memo(function ChoiceTile({
   onCustomise,
 }: Props) {
   const { t } = useTranslation(['rewards', 'common'])
-  const { entry, status, isUsual } = choice
+  const { entry, status } = choice
   const isSoldOut = status === 'soldOut'
-  const detail = joinDetails([
-    status === 'needsOptions' && t('chooser.needsOptions'),
-    status === 'ready' && isUsual && describeOptions(choice),
-  ])
+  const detail =
+    status === 'needsOptions'
+      ? t('chooser.needsOptions')
+      : describeOptions(choice)
   const priceDescription = isSoldOut
     ? t('common:soldOut')
     : `${t('chooser.free')}, ${t('chooser.usually', { price: formatCents(entry.priceCents) })}`
 
   return (
-    <View className="px-1.5">
+    <View className="grow px-1.5">
       <Tappable
         role="button"
         aria-label={joinDetails([entry.name, priceDescription, detail])}
         disabled={isSoldOut}
+        className="grow"
         onPress={() =>
           status === 'ready' ? onChoose(choice) : onCustomise(choice)
         }
@@ -84,11 +84,6 @@ export const ChoiceTile = memo(function ChoiceTile({
               <PriceLabel priceCents={entry.priceCents} />
             )}
           </View>
-          {isUsual && !isSoldOut && (
-            <View className="absolute right-2 top-2 h-7 w-7 items-center justify-center rounded-full bg-card">
-              <Icon name="heart" size={15} tone="accent-ink" />
-            </View>
-          )}
         </View>
         <HighlightedText
           text={entry.name}
@@ -96,11 +91,14 @@ export const ChoiceTile = memo(function ChoiceTile({
           weight="semibold"
           tone={isSoldOut ? 'muted' : 'ink'}
         />
-        {detail !== '' && (
-          <AppText size="caption" tone="muted">
-            {detail}
-          </AppText>
-        )}
+        {/* Options are never truncated, because they can carry a price. */}
+        <AppText
+          size="caption"
+          tone="muted"
+          numberOfLines={detail ? undefined : 1}
+        >
+          {detail || entry.description}
+        </AppText>
       </Tappable>
       {isSoldOut ? (
         <View className="h-4" />

@@ -6,20 +6,39 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { useCountUp } from '@/hooks/use-count-up'
+import { useIsCompact } from '@/hooks/use-is-compact'
 
 import { TierBadge } from './tier-badge'
 
-// A separate component, so that each animation frame renders only the digits.
-function BalanceDigits({ coinBalance }: { coinBalance: number }) {
+/** A larger balance leaves no room for the tier badge beside it. */
+const MAX_INLINE_BALANCE = 999
+
+// A separate component, so that a frame of the count-up renders nothing else.
+function BalanceAmount({ coinBalance }: { coinBalance: number }) {
+  const { t } = useTranslation('rewards')
+  const displayedBalance = useCountUp(coinBalance)
   return (
-    <AppText
-      size="balance"
-      weight="bold"
-      tone="on-matcha"
-      maxFontSizeMultiplier={1.3}
+    <View
+      accessible
+      role="img"
+      aria-label={t('balance.label', { count: coinBalance })}
+      className="flex-row items-center gap-2.5"
     >
-      {formatInteger(useCountUp(coinBalance)).replace('-', '−')}
-    </AppText>
+      <CoinGlyph size={36} />
+      <View className="flex-row items-baseline gap-1.5">
+        <AppText
+          size="balance"
+          weight="bold"
+          tone="on-matcha"
+          maxFontSizeMultiplier={1.2}
+        >
+          {formatInteger(displayedBalance).replace('-', '−')}
+        </AppText>
+        <AppText size="row" weight="medium" tone="on-matcha-muted">
+          {t('balance.unit', { count: coinBalance })}
+        </AppText>
+      </View>
+    </View>
   )
 }
 
@@ -27,27 +46,23 @@ function BalanceDigits({ coinBalance }: { coinBalance: number }) {
 export function CoinBalance({ member }: { member: User }) {
   const { t } = useTranslation('rewards')
   const { coinBalance, tier } = member
+  const isStacked = useIsCompact() || Math.abs(coinBalance) > MAX_INLINE_BALANCE
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View
-          accessible
-          role="img"
-          aria-label={t('balance.label', { count: coinBalance })}
-          className="flex-row items-center gap-2.5"
-        >
-          <CoinGlyph size={36} />
-          <View className="flex-row items-baseline gap-2">
-            <BalanceDigits coinBalance={coinBalance} />
-            <AppText size="row" weight="medium" tone="on-matcha-muted">
-              {t('balance.unit', { count: coinBalance })}
-            </AppText>
-          </View>
+    <View>
+      {isStacked && (
+        <View className="flex-row items-center justify-between gap-2">
+          <AppText weight="medium" tone="on-matcha-muted" className="shrink">
+            {t('balance.title')}
+          </AppText>
+          <TierBadge tier={tier} />
         </View>
-        <TierBadge tier={tier} />
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <BalanceAmount coinBalance={coinBalance} />
+        {!isStacked && <TierBadge tier={tier} />}
       </View>
       {coinBalance < 0 && (
-        <AppText size="secondary" tone="on-matcha-muted">
+        <AppText size="secondary" tone="on-matcha-muted" className="mt-1">
           {t('balance.negative')}
         </AppText>
       )}

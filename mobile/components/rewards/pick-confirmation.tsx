@@ -22,44 +22,58 @@ interface Props {
   onViewBag(): void
 }
 
-export function PickConfirmation({
+function PickSummary({
   pick: { choice, line },
+  onCustomise,
+}: Pick<Props, 'pick' | 'onCustomise'>) {
+  const { t } = useTranslation('rewards')
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row items-center gap-2">
+        <AppText size="input" weight="bold" className="flex-1">
+          {line.name}
+        </AppText>
+        <AppText size="secondary" tone="muted" className="line-through">
+          {formatCents(choice.entry.priceCents)}
+        </AppText>
+        <AppText size="input" weight="bold" tone="success">
+          {formatCents(0)}
+        </AppText>
+      </View>
+      <LineChoices line={line} />
+      <View className="flex-row items-center gap-3">
+        <AppText size="secondary" weight="medium" className="flex-1">
+          {line.unitCents > 0
+            ? t('added.extras', { price: formatCents(line.unitCents) })
+            : t('added.noExtras')}
+        </AppText>
+        <TextButton label={t('chooser.customise')} onPress={onCustomise} />
+      </View>
+    </View>
+  )
+}
+
+export function PickConfirmation({
+  pick,
   onCustomise,
   onUndo,
   onViewBag,
 }: Props) {
   const { t } = useTranslation(['rewards', 'common'])
   const insets = useScreenInsets()
-  const message = t('added.subtitle', { name: line.name })
+  const message = t('added.message', { name: pick.line.name })
   useAnnouncement(message)
 
   return (
     <>
       <BottomSheetScrollView contentContainerStyle={CONTENT_STYLE}>
         <View className="grow gap-4 px-4 pt-1">
-          <PickPicture entry={choice.entry} />
-          <View className="gap-1">
-            <AppText role="status" size="section" weight="bold">
-              {message}
-            </AppText>
-            <LineChoices line={line} />
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <AppText size="section" weight="bold" tone="success">
-                {formatCents(0)}
-              </AppText>
-              <AppText tone="muted" className="grow line-through">
-                {formatCents(choice.entry.priceCents)}
-              </AppText>
-              <TextButton
-                label={t('chooser.customise')}
-                onPress={onCustomise}
-              />
-            </View>
-          </View>
+          <PickPicture entry={pick.choice.entry} caption={message} />
+          <PickSummary pick={pick} onCustomise={onCustomise} />
         </View>
       </BottomSheetScrollView>
       <View
-        className="flex-row gap-3 px-4 pt-3"
+        className="flex-row gap-3 px-4 pt-1.5"
         style={{ paddingBottom: insets.bottom }}
       >
         <PillButton

@@ -8,6 +8,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated'
 
+import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { Icon } from '@/components/ui/icon'
 import { ItemPicture } from '@/components/ui/item-picture'
@@ -15,10 +16,10 @@ import { SPRINGS } from '@/constants/motion'
 
 import { CoinBurst } from './coin-burst'
 
-const MAX_PICTURE_SIZE = 236
+const MAX_PICTURE_SIZE = 264
 
-/** Coins that stay around the picture, so reduced motion is festive too. */
-const RESTING_COINS = [
+/** Unlike the burst, these also show with reduced motion. */
+const STATIC_COINS = [
   { size: 34, position: '-left-7 top-6' },
   { size: 18, position: '-left-9 top-20' },
   { size: 22, position: '-right-8 -top-1' },
@@ -27,9 +28,15 @@ const RESTING_COINS = [
 ]
 
 /** The chosen item on a matcha card, with a burst of coins. */
-export function PickPicture({ entry }: { entry: MenuEntry }) {
+export function PickPicture({
+  entry,
+  caption,
+}: {
+  entry: MenuEntry
+  caption: string
+}) {
   const { width, height } = useWindowDimensions()
-  const size = Math.min(MAX_PICTURE_SIZE, width * 0.56, height * 0.26)
+  const size = Math.min(MAX_PICTURE_SIZE, width * 0.6, height * 0.28)
   const progress = useSharedValue(0)
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [
@@ -40,36 +47,47 @@ export function PickPicture({ entry }: { entry: MenuEntry }) {
   useEffect(() => progress.set(withSpring(1, SPRINGS.progress)), [progress])
 
   return (
-    <View className="grow items-center justify-center overflow-hidden rounded-feature bg-matcha py-9">
-      {[1.5, 1.95].map((scale) => (
-        <View
-          key={scale}
-          className="absolute rounded-full bg-matcha-fill opacity-40"
-          style={{ width: size * scale, height: size * scale }}
-        />
-      ))}
-      <CoinBurst radius={size * 0.95} />
-      <Animated.View style={entranceStyle}>
-        <View
-          className="rounded-feature bg-on-matcha p-1"
-          style={{ width: size, height: size }}
-        >
-          <ItemPicture
-            url={entry.imageUrl}
-            previewUrl={entry.thumbnailUrl}
-            placeholderColor={entry.imageColor}
-            className="flex-1 rounded-card"
+    <View className="grow items-center justify-center gap-10 overflow-hidden rounded-feature bg-matcha px-5 py-6">
+      <View className="items-center justify-center">
+        {[1.3, 1.9, 2.5].map((scale) => (
+          <View
+            key={scale}
+            className="absolute rounded-full bg-matcha-fill opacity-25"
+            style={{ width: size * scale, height: size * scale }}
           />
-        </View>
-        {RESTING_COINS.map((coin) => (
-          <View key={coin.position} className={`absolute ${coin.position}`}>
-            <CoinGlyph size={coin.size} />
-          </View>
         ))}
-        <View className="absolute -bottom-4 -right-4 h-14 w-14 items-center justify-center rounded-full border-4 border-on-matcha bg-accent">
-          <Icon name="bag-check" size={24} tone="on-accent" />
-        </View>
-      </Animated.View>
+        <CoinBurst radius={size * 0.95} />
+        <Animated.View style={entranceStyle}>
+          <View
+            className="rounded-feature bg-on-matcha p-1"
+            style={{ width: size, height: size }}
+          >
+            <ItemPicture
+              url={entry.imageUrl}
+              previewUrl={entry.thumbnailUrl}
+              placeholderColor={entry.imageColor}
+              className="flex-1 rounded-card"
+            />
+          </View>
+          {STATIC_COINS.map((coin) => (
+            <View key={coin.position} className={`absolute ${coin.position}`}>
+              <CoinGlyph size={coin.size} />
+            </View>
+          ))}
+          <View className="absolute -bottom-4 -right-4 h-14 w-14 items-center justify-center rounded-full border-4 border-on-matcha bg-accent">
+            <Icon name="bag-check" size={24} tone="on-accent" />
+          </View>
+        </Animated.View>
+      </View>
+      <AppText
+        role="status"
+        size="section"
+        weight="bold"
+        tone="on-matcha"
+        className="text-center"
+      >
+        {caption}
+      </AppText>
     </View>
   )
 }

@@ -63,11 +63,12 @@ function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
   const offer = useRewardOffer(reward, lineId)
 
   function customiseChoice({ entry, options }: RewardChoice) {
+    const line = useBagStore.getState().lines.find(({ id }) => id === lineId)
     navigation.navigate('Item', {
       itemId: entry.id,
       rewardId: reward.id,
       optionIds: options.map(({ id }) => id),
-      ...(lineId && { lineId }),
+      ...(line && { lineId: line.id, request: line.request ?? '' }),
     })
   }
 

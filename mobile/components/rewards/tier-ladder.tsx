@@ -20,7 +20,7 @@ import { TierEmblem } from './tier-emblem'
 
 const LABEL_ALIGNMENTS: Record<Tier, { column: string; text: string }> = {
   sprout: { column: 'flex-1', text: 'text-left' },
-  whisk: { column: 'px-1', text: 'text-center' },
+  whisk: { column: 'px-2.5', text: 'text-center' },
   goldSpoon: { column: 'flex-1', text: 'text-right' },
 }
 

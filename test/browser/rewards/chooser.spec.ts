@@ -1,0 +1,115 @@
+import { MEMBER_LOGINS } from '../../../dev/demo/logins'
+import { getButton, openBag } from '../support/app-actions'
+import { expect, test } from '../support/fixtures'
+import { getBagLine } from '../support/menu-actions'
+import { getChoiceTile, getRewardCard } from '../support/reward-actions'
+
+let sam
+
+test.beforeEach(async ({ page, cafe, openApp }) => {
+  sam = await cafe.signIn(MEMBER_LOGINS.sam.phone)
+  await openApp('/rewards', sam)
+  await getRewardCard(page, 'drink').click()
+  await expect(page.getByRole('tab', { name: 'Your usuals' })).toBeVisible()
+})
+
+test('a usual item keeps its last options and shows their price', async ({
+  page,
+}) => {
+  await expect(getChoiceTile(page, 'Ube Matcha')).toContainText(
+    'Oat milk +$0.70',
+  )
+
+  await getChoiceTile(page, 'Ube Matcha').click()
+
+  await expect(page.getByText('You pay $0.70 for extras')).toBeVisible()
+})
+
+test('a usual item whose milk is sold out opens with no milk chosen', async ({
+  page,
+  cafe,
+}) => {
+  const location = await cafe.findLocation()
+  const { groups } = await cafe.findItem('Ube Matcha')
+  const oatMilk = groups[0].options.find(({ name }) => name === 'Oat milk')
+  await cafe.owner.put(
+    `/staff/locations/${location.id}/options/${oatMilk.id}`,
+    { available: false },
+  )
+  await expect(getChoiceTile(page, 'Ube Matcha')).toContainText(
+    'Choose your options',
+  )
+
+  await getChoiceTile(page, 'Ube Matcha').click()
+
+  await expect(getButton(page, /^Choose milk/i)).toBeVisible()
+})
+
+test('a sold-out item cannot be chosen', async ({ page }) => {
+  await page.getByLabel('Search drinks').fill('mango')
+
+  await expect(getChoiceTile(page, 'Mango Matcha')).toContainText('Sold out')
+  await expect(getChoiceTile(page, 'Mango Matcha')).toBeDisabled()
+})
+
+test('a search for a treat finds nothing among the drinks', async ({
+  page,
+}) => {
+  await page.getByLabel('Search drinks').fill('tiramisu')
+
+  await expect(page.getByText('No items match')).toBeVisible()
+})
+
+test('a misspelt search offers the near spelling', async ({ page }) => {
+  await page.getByLabel('Search drinks').pressSequentially('capucino')
+
+  await getButton(page, /^Search for “cappuccino”/i).click()
+
+  await expect(getChoiceTile(page, 'Cappuccino')).toBeVisible()
+})
+
+test('the grid scrolls to its last item', async ({ page }) => {
+  await getChoiceTile(page, 'Latte').hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000)
+    await expect(getChoiceTile(page, 'Mango Matcha')).toBeInViewport({
+      ratio: 0.99,
+      timeout: 500,
+    })
+  }).toPass()
+})
+
+test('Customise charges only the extras, and closes the chooser', async ({
+  page,
+}) => {
+  await getButton(page, 'Customise Latte').click()
+  await page.getByRole('checkbox', { name: 'Extra shot' }).click()
+  await getButton(page, 'Add to bag · $0.90').click()
+
+  await openBag(page)
+  await expect(getBagLine(page, 'Latte')).toContainText('Extra shot+$0.90')
+  await expect(page.getByRole('dialog')).toBeHidden()
+})
+
+test('Back from Customise returns to the chooser', async ({ page }) => {
+  await getButton(page, 'Customise Latte').click()
+
+  await getButton(page, 'Back').click()
+
+  await getChoiceTile(page, 'Latte').click()
+  await expect(page.getByText('Latte is in your bag')).toBeVisible()
+})
+
+test('the open chooser says so when the balance stops covering it', async ({
+  page,
+  cafe,
+}) => {
+  await cafe.owner.post(`/staff/members/${sam.id}/adjustments`, {
+    delta: -50,
+    reason: 'Correction',
+  })
+
+  await expect(page.getByRole('dialog')).toContainText('30 coins to go')
+  await expect(getChoiceTile(page, 'Latte')).toBeHidden()
+})
