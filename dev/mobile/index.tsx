@@ -1,4 +1,5 @@
 import '@expo/metro-runtime'
+import './covered-screens.css'
 
 import { Toaster } from 'burnt/web'
 import { registerRootComponent } from 'expo'
