@@ -6,17 +6,19 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 /** A section becomes current once its head is this close to the top edge. */
 const HEAD_THRESHOLD = 48
 
+function getRowOffset(list: FlashListRef<SectionRow> | null, index: number) {
+  const layout = list?.getLayout(index)
+  return list && layout ? layout.y + list.getFirstItemOffset() : 0
+}
+
 /** Keeps the selected category and the list's scroll position in sync. */
 export function useCategoryScroll(rows: SectionRow[], categories: string[]) {
   const listRef = useRef<FlashListRef<SectionRow>>(null)
   const jumpRef = useRef<{ category: string; isRunning: boolean }>(null)
   const [selectedCategory, setSelectedCategory] = useState<string>()
 
-  function getHeadOffset(category: string): number {
-    const list = listRef.current
-    const layout = list?.getLayout(rows.indexOf(category))
-    return list && layout ? layout.y + list.getFirstItemOffset() : Infinity
-  }
+  const getHeadOffset = (category: string) =>
+    getRowOffset(listRef.current, rows.indexOf(category))
 
   function findCurrentCategory(scroll: NativeScrollEvent) {
     const offset = scroll.contentOffset.y
@@ -43,15 +45,19 @@ export function useCategoryScroll(rows: SectionRow[], categories: string[]) {
 
   const jumpToCategory = useCallback(
     async (category: string) => {
+      const index = rows.indexOf(category)
+      if (index === -1) return
       const jump = { category, isRunning: true }
       jumpRef.current = jump
       setSelectedCategory(category)
-      // Without animation, FlashList stops short of a row it has not measured.
-      await listRef.current?.scrollToIndex({
-        index: rows.indexOf(category),
+      await listRef.current?.scrollToIndex({ index, animated: true })
+      jump.isRunning = false
+      if (jumpRef.current !== jump) return
+      // scrollToIndex ignores the bottom padding, so it stops short near the end.
+      listRef.current?.scrollToOffset({
+        offset: getRowOffset(listRef.current, index),
         animated: true,
       })
-      jump.isRunning = false
     },
     [rows],
   )

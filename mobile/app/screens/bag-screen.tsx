@@ -5,6 +5,7 @@ import { BagFullNotice } from '@/components/bag/bag-full-notice'
 import { BagLines } from '@/components/bag/bag-lines'
 import { EmptyBag } from '@/components/bag/empty-bag'
 import { UncheckedNotice } from '@/components/bag/unchecked-notice'
+import { CheckingPayment } from '@/components/checkout/checking-payment'
 import { ReorderNotice } from '@/components/history/reorder-notice'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { OrderingNotices } from '@/components/location/ordering-notices'
@@ -12,13 +13,24 @@ import { PillButton } from '@/components/ui/pill-button'
 import { useBagReview } from '@/hooks/use-bag-review'
 import { useLineActions } from '@/hooks/use-line-actions'
 import { useOpenTab } from '@/hooks/use-open-tab'
+import { usePaymentAttempt } from '@/hooks/use-payment-recovery'
 
 export function BagScreen() {
   const { t } = useTranslation('bag')
   const openTab = useOpenTab()
   const review = useBagReview()
   const actions = useLineActions()
+  const attemptedOrder = usePaymentAttempt().order
   const isEmpty = review.lines.length === 0
+
+  // A pending order has reserved its coins, so its rewards would look uncovered.
+  if (attemptedOrder?.status === 'pendingPayment') {
+    return (
+      <StackScreen title={t('title')}>
+        <CheckingPayment />
+      </StackScreen>
+    )
+  }
 
   const footer = (
     <>
