@@ -1,10 +1,10 @@
 const path = require('node:path')
 
-const { getDefaultConfig } = require('expo/metro-config')
+const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 const { withNativeWind } = require('nativewind/metro')
 
 module.exports = function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot)
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false })
 
   // Inline requires defer each module until first use, which shortens launch.
   config.transformer.getTransformOptions = async () => ({

@@ -9,6 +9,7 @@ const TRANSPILED_PACKAGES = [
   '@gorhom',
   'nativewind',
   'burnt',
+  'jsbarcode',
   'standard-navigation',
 ]
 

@@ -2,10 +2,11 @@ import { isActiveStatus } from '@second-steep/domain/order-status'
 import { useTranslation } from 'react-i18next'
 
 import type { StackRouteProps } from '@/app/routes'
+import { MemberFallback } from '@/components/auth/member-fallback'
+import { HistorySkeleton } from '@/components/history/history-skeleton'
 import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { RefundNotice } from '@/components/order/refund-notice'
-import { ReceiptFallback } from '@/components/receipt/receipt-fallback'
 import { ReceiptLine } from '@/components/receipt/receipt-line'
 import { ReceiptSummary } from '@/components/receipt/receipt-summary'
 import { ReceiptTimeline } from '@/components/receipt/receipt-timeline'
@@ -30,7 +31,14 @@ export function ReceiptScreen({
   if (!order) {
     return (
       <StackScreen title={t('receipt.title')}>
-        <ReceiptFallback error={query.error} onRetry={query.refetch} />
+        <MemberFallback
+          query={query}
+          icon="receipt-outline"
+          title={t('guest.title')}
+          message={t('guest.message')}
+        >
+          <HistorySkeleton cardCount={2} />
+        </MemberFallback>
       </StackScreen>
     )
   }
