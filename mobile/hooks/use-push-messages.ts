@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet'
 import { useNavigation } from '@react-navigation/native'
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
@@ -10,13 +11,16 @@ export function usePushMessages() {
   const navigation = useNavigation()
   const queryClient = useQueryClient()
   const { pushChannel } = useServices()
+  const { dismissAll: dismissSheets } = useBottomSheetModal()
 
   useEffect(
     () =>
       pushChannel.onMessage(({ orderId, isOpened }) => {
         void queryClient.invalidateQueries({ queryKey: queryKeys.member })
-        if (isOpened) navigation.navigate('Tracking', { orderId })
+        if (!isOpened) return
+        dismissSheets()
+        navigation.navigate('Tracking', { orderId })
       }),
-    [navigation, queryClient, pushChannel],
+    [navigation, queryClient, pushChannel, dismissSheets],
   )
 }
