@@ -1,7 +1,7 @@
 import { useFieldArray, useFormState } from 'react-hook-form'
-import { IoAdd, IoCopyOutline } from 'react-icons/io5'
+import { IoAdd } from 'react-icons/io5'
 
-import { IconButton } from '../../components/button'
+import { Button, IconButton } from '../../components/button'
 import { FieldMessage } from '../../components/fields'
 import type { LocationForm } from './location-form'
 import { RangeFields } from './range-fields'
@@ -71,12 +71,13 @@ export function HoursEditor({ form }: { form: LocationForm }) {
                 variant="ghost"
                 onClick={() => addRange(day)}
               />
-              <IconButton
-                icon={IoCopyOutline}
-                label="Copy to every day"
+              <Button
+                variant="plain"
                 disabled={!hasRanges(day)}
                 onClick={() => copyToEveryDay(day)}
-              />
+              >
+                Copy to all
+              </Button>
             </div>
           </div>
         ))}

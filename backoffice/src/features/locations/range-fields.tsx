@@ -29,7 +29,7 @@ export function RangeFields({
     useWatch({ control, name: `hours.${index}` }),
   )
   return (
-    <div className="flex items-start gap-2">
+    <div className="flex flex-wrap items-start gap-x-2">
       <TextField
         label="Opens"
         isLabelHidden

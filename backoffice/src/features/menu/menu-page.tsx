@@ -15,13 +15,14 @@ import { RewardsSection } from './rewards/rewards-section'
 
 const ITEMS_SECTION = { value: 'items', label: 'Items', Section: ItemsSection }
 
-const BARISTA_SECTIONS = [
+/** The sections with sold-out switches, and the only ones a barista sees. */
+const STOCK_SECTIONS = [
   ITEMS_SECTION,
   { value: 'options', label: 'Options', Section: OptionsSection },
 ]
 
 const OWNER_SECTIONS = [
-  ...BARISTA_SECTIONS,
+  ...STOCK_SECTIONS,
   { value: 'categories', label: 'Categories', Section: CategoriesSection },
   { value: 'rewards', label: 'Rewards', Section: RewardsSection },
   { value: 'archived', label: 'Archived', Section: ArchiveSection },
@@ -32,9 +33,10 @@ export function MenuPage() {
   const menuQuery = useStaffMenuQuery()
   const navigate = useNavigate()
   const sectionPath = useParams()['*']
-  const sections = isOwner ? OWNER_SECTIONS : BARISTA_SECTIONS
-  const { value, Section } =
-    sections.find((section) => section.value === sectionPath) ?? ITEMS_SECTION
+  const sections = isOwner ? OWNER_SECTIONS : STOCK_SECTIONS
+  const section =
+    sections.find(({ value }) => value === sectionPath) ?? ITEMS_SECTION
+  const isStockSection = STOCK_SECTIONS.includes(section)
 
   if (!location) {
     return (
@@ -46,17 +48,21 @@ export function MenuPage() {
   return (
     <Page
       title="Menu"
-      description={`Switch off what has sold out at ${location.name}. Customers see it at once.`}
-      actions={<LocationPicker />}
+      description={
+        isStockSection
+          ? `Switch off what has sold out at ${location.name}. Customers see it at once.`
+          : 'Changes here apply to every location.'
+      }
+      actions={isStockSection && <LocationPicker />}
     >
       <Pills
         label="Menu sections"
         options={sections}
-        value={value}
+        value={section.value}
         onChange={(path) => navigate(`/menu/${path}`, { replace: true })}
       />
       <QueryView query={menuQuery}>
-        {(menu) => <Section menu={menu} location={location} />}
+        {(menu) => <section.Section menu={menu} location={location} />}
       </QueryView>
     </Page>
   )
