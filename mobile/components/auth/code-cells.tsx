@@ -8,6 +8,9 @@ import { AppText } from '@/components/ui/app-text'
 
 const ROOT_STYLE = { gap: 6 }
 
+// The cells draw the digits; the input above them only receives the text.
+const INPUT_STYLE = { color: 'transparent' }
+
 interface CellProps {
   digit: string
   isFocused: boolean
@@ -54,6 +57,7 @@ export function CodeCells({ code, isInvalid, onChangeText }: Props) {
       inputMode="numeric"
       autoFocus
       rootStyle={ROOT_STYLE}
+      textInputStyle={INPUT_STYLE}
       renderCell={({ index, symbol, isFocused }) => (
         <CodeCell
           key={index}

@@ -1,21 +1,25 @@
 import type { ReferralSummary } from '@second-steep/domain/contracts/referral'
 import { setStringAsync } from 'expo-clipboard'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
-import { showConfirmationToast } from '@/lib/feedback'
+import { useAnnouncement } from '@/hooks/use-announcement'
+import { playTapHaptic } from '@/lib/feedback'
 
 import { InviteCodeRow } from './invite-code-row'
 
 export function InviteLinkPanel({ code, link }: ReferralSummary) {
   const { t } = useTranslation('invite')
+  const [isCopied, setIsCopied] = useState(false)
+  useAnnouncement(isCopied ? t('copied') : undefined)
 
   async function copyLink() {
-    await setStringAsync(link)
-    showConfirmationToast(t('copied'))
+    playTapHaptic()
+    setIsCopied(await setStringAsync(link))
   }
 
   return (
@@ -24,8 +28,8 @@ export function InviteLinkPanel({ code, link }: ReferralSummary) {
         <PillButton
           size="small"
           variant="secondary"
-          icon="copy-outline"
-          label={t('copy')}
+          icon={isCopied ? 'checkmark' : 'copy-outline'}
+          label={t(isCopied ? 'copied' : 'copy')}
           onPress={copyLink}
         />
       </InviteCodeRow>

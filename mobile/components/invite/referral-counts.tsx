@@ -12,7 +12,7 @@ function CountTile({ label, count }: { label: string; count: number }) {
       accessible
       role="group"
       aria-label={`${label}: ${count}`}
-      className="flex-1 items-center rounded-card bg-card px-1 py-3"
+      className="flex-1 items-center rounded-card bg-card px-2.5 py-3"
     >
       <AppText size="heading" weight="bold">
         {formatInteger(count)}
