@@ -34,7 +34,7 @@ export async function openItemFromMenu(page, name) {
   await getMenuRow(page, name).click()
 }
 
-export function getLocationSheet(page) {
+function getLocationSheet(page) {
   return page.getByRole('dialog', { name: 'Where and how' })
 }
 
