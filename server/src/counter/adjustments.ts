@@ -5,7 +5,7 @@ import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import { Refusal } from '../http/refusal'
 import { postLedgerEntries } from '../ledger/post-entries'
-import { lockMember } from './member-queries'
+import { lockCounterMember } from './member-queries'
 
 export function adjustCoins(
   { database, clock }: ServerContext,
@@ -13,7 +13,7 @@ export function adjustCoins(
 ): Promise<void> {
   const { userId, staffId, delta, reason, expectedBalance } = adjustment
   return database.transaction().execute(async (transaction) => {
-    const { coinBalance } = await lockMember(transaction, userId)
+    const { coinBalance } = await lockCounterMember(transaction, userId)
     if (expectedBalance !== undefined && expectedBalance !== coinBalance) {
       throw new Refusal(
         'balanceChanged',

@@ -22,7 +22,7 @@ function createMemberNotFound(): Refusal {
   return new Refusal('notFound', 'No member has that code or phone number.')
 }
 
-export async function lockMember(
+export async function lockCounterMember(
   transaction: Transaction,
   userId: string,
 ): Promise<UserRow> {

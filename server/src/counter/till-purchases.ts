@@ -13,7 +13,7 @@ import type { Transaction } from '../database/database'
 import { Refusal } from '../http/refusal'
 import { postLedgerEntries } from '../ledger/post-entries'
 import type { StaffTables } from '../staff/tables'
-import { getRemainingTillCents, lockMember } from './member-queries'
+import { getRemainingTillCents, lockCounterMember } from './member-queries'
 
 async function getLocationName(
   transaction: Transaction,
@@ -69,7 +69,7 @@ export function creditTillPurchase(
 ): Promise<TillCredit> {
   const { userId, staffId, locationId, receiptNumber, amountCents } = purchase
   return database.transaction().execute(async (transaction) => {
-    const { lifetimeCoins } = await lockMember(transaction, userId)
+    const { lifetimeCoins } = await lockCounterMember(transaction, userId)
     const locationName = await getLocationName(transaction, locationId)
     const coinsEarned = calculateCoinsEarned(
       amountCents,

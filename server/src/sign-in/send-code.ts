@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto'
 
 import { SIGN_IN_CODE_LENGTH } from '@second-steep/domain/limits'
-import ipaddr from 'ipaddr.js'
 
 import { createKeyedHash } from '../accounts/keyed-hash'
 import { acquireAdvisoryLock } from '../accounts/locks'
 import type { ServerContext } from '../context'
+import { getNetworkKey } from '../http/network-key'
 import { Refusal } from '../http/refusal'
 import { addMilliseconds, MINUTE_MS } from '../time'
 import { assertCodeAllowed } from './rate-limits'
@@ -17,15 +17,6 @@ function createCode(): string {
     SIGN_IN_CODE_LENGTH,
     '0',
   )
-}
-
-/** An IPv6 client controls a whole /64 prefix, so that counts as one address. */
-function getNetworkKey(address: string): string {
-  if (!ipaddr.IPv6.isValid(address)) return address
-  const ipv6 = ipaddr.IPv6.parse(address)
-  return ipv6.isIPv4MappedAddress()
-    ? ipv6.toIPv4Address().toString()
-    : ipv6.parts.slice(0, 4).join(':')
 }
 
 function storeCode(

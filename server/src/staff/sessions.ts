@@ -1,3 +1,5 @@
+import type { StaffRole } from '@second-steep/domain/contracts/staff/account'
+
 import type { ServerContext } from '../context'
 import { hashSessionToken } from '../http/session-token'
 
@@ -7,7 +9,7 @@ export interface SignedInStaff {
   id: string
   email: string
   name: string
-  role: 'barista' | 'owner'
+  role: StaffRole
   sessionTokenHash: string
 }
 

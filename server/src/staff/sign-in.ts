@@ -4,6 +4,7 @@ import { sql } from 'kysely'
 
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
+import { getNetworkKey } from '../http/network-key'
 import { Refusal } from '../http/refusal'
 import { createSessionToken, hashSessionToken } from '../http/session-token'
 import { addMilliseconds, HOUR_MS } from '../time'
@@ -65,7 +66,11 @@ export async function signInStaff(
   credentials: StaffCredentials,
   address: string,
 ): Promise<string> {
-  const attempt = { email: credentials.email, address, createdAt: clock.now() }
+  const attempt = {
+    email: credentials.email,
+    address: getNetworkKey(address),
+    createdAt: clock.now(),
+  }
   await assertNotThrottled(database, attempt)
   const verifiedHash = await verifyPassword(database, credentials)
 

@@ -1,3 +1,4 @@
+import type { StaffRole } from '@second-steep/domain/contracts/staff/account'
 import type { Generated } from 'kysely'
 
 export interface StaffTables {
@@ -5,7 +6,7 @@ export interface StaffTables {
     id: Generated<string>
     email: string
     name: string
-    role: 'barista' | 'owner'
+    role: StaffRole
     passwordHash: string
     createdAt: Date
     disabledAt: Date | null
