@@ -25,7 +25,7 @@ const AXIS_PROPS = {
 }
 
 const TOOLTIP_STYLES = {
-  cursor: { fill: 'var(--color-fill)', radius: 8 },
+  cursor: { fill: 'var(--color-fill)', stroke: 'none', radius: 8 },
   contentStyle: {
     background: 'var(--color-ink)',
     border: 0,
