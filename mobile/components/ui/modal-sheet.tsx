@@ -47,15 +47,17 @@ export function ModalSheet({
   children,
 }: Props) {
   const insets = useScreenInsets()
-  const [isMounted, setIsMounted] = useState(false)
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed')
   useDismissKey(isOpen, onClose)
 
-  if (isOpen && !isMounted) setIsMounted(true)
-  if (!isMounted) return null
+  // A sheet that is reopened while closing finishes closing first.
+  if (isOpen && phase === 'closed') setPhase('open')
+  if (!isOpen && phase === 'open') setPhase('closing')
+  if (phase === 'closed') return null
 
   function handleDismissed() {
-    if (isOpen) onClose()
-    setIsMounted(false)
+    if (phase === 'open') onClose()
+    setPhase('closed')
   }
 
   const dialog = (
@@ -84,7 +86,7 @@ export function ModalSheet({
 
   return (
     <SheetPresenter
-      isOpen={isOpen}
+      isOpen={phase === 'open'}
       isFullHeight={isFullHeight}
       onDismissed={handleDismissed}
     >

@@ -45,6 +45,12 @@ export function SheetPresenter({
   const modalRef = useRef<BottomSheetModal>(null)
   const insets = useScreenInsets()
 
+  // While dismissing, the library keeps the onDismiss of its last open render.
+  const onDismissedRef = useRef(onDismissed)
+  useEffect(() => {
+    onDismissedRef.current = onDismissed
+  })
+
   useEffect(() => {
     Keyboard.dismiss()
     if (isOpen) modalRef.current?.present()
@@ -67,7 +73,7 @@ export function SheetPresenter({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={null}
-      onDismiss={onDismissed}
+      onDismiss={() => onDismissedRef.current()}
     >
       {children}
     </BottomSheetModal>
