@@ -53,16 +53,16 @@ async function executeStatement(databaseUrl: string, statement: string) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   })
   await client.connect()
-  await client.query(statement).finally(() => client.end())
+  return client.query(statement).finally(() => client.end())
 }
 
 /** Runs `statement` in the maintenance database of `databaseUrl`'s server. */
 export async function executeAdminStatement(
   databaseUrl: string,
   statement: string,
-): Promise<void> {
+): Promise<pg.QueryResult> {
   try {
-    await executeStatement(
+    return await executeStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
       statement,
     )

@@ -5,30 +5,38 @@ import {
   getDatabaseUrl,
 } from '../../dev/server/local-database'
 
-/** Creates a uniquely named database; empty unless `templateName` is given. */
-export async function createTestDatabase(templateName = 'template0') {
-  const name = `second_steep_test_${randomBytes(6).toString('hex')}`
-  const url = getDatabaseUrl(name)
-  await executeAdminStatement(
-    url,
-    `create database ${name} template ${templateName} encoding 'UTF8'`,
+const executeSql = (statement) =>
+  executeAdminStatement(getDatabaseUrl('postgres'), statement)
+
+function terminateConnections(name) {
+  return executeSql(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = '${name}' and usename = current_user`,
   )
+}
 
-  // DROP DATABASE ... WITH (FORCE) fails for a plain role while autovacuum runs.
-  const terminateConnections = () =>
-    executeAdminStatement(
-      url,
-      `select pg_terminate_backend(pid) from pg_stat_activity
-       where datname = '${name}' and usename = current_user`,
-    )
+/** A skipped or crashed test file leaves its clone behind, so clones go too. */
+async function dropDatabaseAndClones(name) {
+  const { rows } = await executeSql(
+    `select datname from pg_database where starts_with(datname, '${name}')`,
+  )
+  for (const { datname } of rows) {
+    // WITH (FORCE) fails for a plain role while autovacuum is connected.
+    await terminateConnections(datname)
+    await executeSql(`drop database if exists ${datname}`)
+  }
+}
 
+/** Creates a uniquely named database; empty unless `templateName` is given. */
+export async function createTestDatabase(templateName?) {
+  const name = `${templateName ?? 'second_steep_test'}_${randomBytes(4).toString('hex')}`
+  await executeSql(
+    `create database ${name} template ${templateName ?? 'template0'} encoding 'UTF8'`,
+  )
   return {
     name,
-    url,
-    terminateConnections,
-    async drop() {
-      await terminateConnections()
-      await executeAdminStatement(url, `drop database ${name}`)
-    },
+    url: getDatabaseUrl(name),
+    terminateConnections: () => terminateConnections(name),
+    drop: () => dropDatabaseAndClones(name),
   }
 }

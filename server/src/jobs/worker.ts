@@ -30,9 +30,6 @@ function getWorkerOptions(context: ServerContext): RunnerOptions {
     connectionString: context.settings.DATABASE_URL,
     maxPoolSize: WORKER_POOL_SIZE,
     noHandleSignals: true,
-    // Unbatched, a connection lost while a job is released is an unhandled
-    // rejection. Batched, it stops the runner, which is then restarted.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // `enqueueJob` is the only producer, so each payload has its declared type.
     taskList: handlers as RunnerOptions['taskList'],
     logger: new WorkerLogger(() => (level, message) => {
@@ -58,11 +55,21 @@ async function runWorker(context: ServerContext, signal: AbortSignal) {
 
 /** Runs queued jobs until the returned function is called. */
 export function startJobWorker(context: ServerContext): () => Promise<void> {
-  return repeatTask(
+  // graphile-worker does not await the query that releases a job, so a lost
+  // connection would crash the process. The sweep unlocks that job instead.
+  const logRejection = (err: unknown) =>
+    context.logger.error({ err }, 'Unhandled rejection')
+  process.on('unhandledRejection', logRejection)
+
+  const stopWorker = repeatTask(
     (signal) => runWorker(context, signal),
     RESTART_DELAY_MS,
     context.logger.child({ task: 'jobWorker' }),
   )
+  return async () => {
+    await stopWorker()
+    process.off('unhandledRejection', logRejection)
+  }
 }
 
 /** Runs the jobs that are due, and resolves when none is left. */

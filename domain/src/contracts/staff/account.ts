@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { MAX_NAME_LENGTH } from '../../limits'
-import { normalizeTypedValue } from '../../text'
+import { isStorableText, normalizeTypedValue } from '../../text'
 import { createRequiredTextSchema, idSchema } from '../common'
 
 const STAFF_ROLES = ['barista', 'owner'] as const
@@ -27,10 +27,12 @@ const passwordSchema = z
     `A password can be up to ${MAX_PASSWORD_LENGTH} characters.`,
   )
 
-const newPasswordSchema = passwordSchema.min(
-  MIN_PASSWORD_LENGTH,
-  `A password needs at least ${MIN_PASSWORD_LENGTH} characters.`,
-)
+const newPasswordSchema = passwordSchema
+  .min(
+    MIN_PASSWORD_LENGTH,
+    `A password needs at least ${MIN_PASSWORD_LENGTH} characters.`,
+  )
+  .refine(isStorableText, "That password has a character that we can't save.")
 
 export const staffCredentialsSchema = z.object({
   email: emailSchema,
