@@ -49,10 +49,10 @@ export function PickPicture({
   return (
     <View className="grow items-center justify-center gap-10 overflow-hidden rounded-feature bg-matcha px-5 py-6">
       <View className="items-center justify-center">
-        {[1.3, 1.9, 2.5].map((scale) => (
+        {[1.5, 2].map((scale) => (
           <View
             key={scale}
-            className="absolute rounded-full bg-matcha-fill opacity-25"
+            className="absolute rounded-full bg-matcha-fill opacity-30"
             style={{ width: size * scale, height: size * scale }}
           />
         ))}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { toApiProblem } from '@/api/problem'
 import { Notice } from '@/components/ui/notice'
@@ -14,8 +15,13 @@ export function SectionFallback({ query }: Props) {
   const { t } = useTranslation()
   if (!query.error) {
     return (
-      <SkeletonGroup>
-        <SkeletonBlock className="h-32 rounded-feature" />
+      <SkeletonGroup className="h-32 justify-between rounded-feature bg-card p-4">
+        <View className="flex-row items-center gap-3">
+          <SkeletonBlock className="h-10 w-10 rounded-full" />
+          <SkeletonBlock className="h-7 w-28 rounded-full" />
+        </View>
+        <SkeletonBlock className="h-2 rounded-full" />
+        <SkeletonBlock className="h-4 w-2/5 rounded-full" />
       </SkeletonGroup>
     )
   }
