@@ -36,7 +36,9 @@ export function MenuPage() {
   const sections = isOwner ? OWNER_SECTIONS : STOCK_SECTIONS
   const section =
     sections.find(({ value }) => value === sectionPath) ?? ITEMS_SECTION
-  const isStockSection = STOCK_SECTIONS.includes(section)
+  const isStockSection = STOCK_SECTIONS.some(
+    ({ value }) => value === section.value,
+  )
 
   if (!location) {
     return (
