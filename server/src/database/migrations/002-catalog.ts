@@ -119,6 +119,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       available boolean not null default true,
       primary key (location_id, item_id)
     );
+    create index on location_items (item_id);
 
     create table sold_out_options (
       location_id uuid references locations,
