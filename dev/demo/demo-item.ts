@@ -4,7 +4,7 @@ import type { Allergen, Diet } from '@second-steep/domain/menu-index'
 import type { DemoLocationName } from './locations'
 import type { DemoGroupName } from './modifier-groups'
 
-export interface DemoItem {
+interface DemoItem {
   name: string
   description: string
   priceCents: number

@@ -1,6 +1,7 @@
 import { Temporal } from 'temporal-polyfill'
 
 import type { HoursRange, OpeningState } from './contracts/location'
+import { closesOnNextDay } from './hours-ranges'
 
 const DAYS_PER_WEEK = 7
 
@@ -18,7 +19,7 @@ function resolveRange(
   date: Temporal.PlainDate,
   timeZone: string,
 ): Interval {
-  const closeDate = range.close <= range.open ? date.add({ days: 1 }) : date
+  const closeDate = closesOnNextDay(range) ? date.add({ days: 1 }) : date
   const start = date.toZonedDateTime({ timeZone, plainTime: range.open })
   const end = closeDate.toZonedDateTime({ timeZone, plainTime: range.close })
   return { startMs: start.epochMilliseconds, endMs: end.epochMilliseconds }

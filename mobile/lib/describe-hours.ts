@@ -2,6 +2,7 @@ import type {
   CafeLocation,
   HoursRange,
 } from '@second-steep/domain/contracts/location'
+import { isAllDay, listDayRanges } from '@second-steep/domain/hours-ranges'
 import dayjs from 'dayjs'
 import { t } from 'i18next'
 
@@ -12,11 +13,11 @@ function formatWallClock(time: string): string {
   return formatClockTime(`2001-01-10T${time}`).replace(':00', '')
 }
 
-function describeRange({ open, close }: HoursRange): string {
-  if (open === '00:00' && close === '00:00') return t('location:hours.allDay')
+function describeRange(range: HoursRange): string {
+  if (isAllDay(range)) return t('location:hours.allDay')
   return t('location:hours.range', {
-    open: formatWallClock(open),
-    close: formatWallClock(close),
+    open: formatWallClock(range.open),
+    close: formatWallClock(range.close),
   })
 }
 
@@ -27,9 +28,7 @@ export function formatWeekday(day: number): string {
 
 /** One text for each range of `day`, such as "7 AM – 6:30 PM". */
 export function describeDayHours(hours: HoursRange[], day: number): string[] {
-  const ranges = hours
-    .filter((range) => range.day === day)
-    .sort((a, b) => a.open.localeCompare(b.open))
+  const ranges = listDayRanges(hours, day)
   return ranges.length > 0
     ? ranges.map(describeRange)
     : [t('location:status.closed')]

@@ -1,4 +1,5 @@
 import type { HoursRange } from '@second-steep/domain/contracts/location'
+import { closesOnNextDay, isAllDay } from '@second-steep/domain/hours-ranges'
 import { useFormState, useWatch } from 'react-hook-form'
 import { IoTrashOutline } from 'react-icons/io5'
 
@@ -6,10 +7,9 @@ import { Badge } from '../../components/badge'
 import { IconButton } from '../../components/button'
 import { TextField } from '../../components/fields'
 import type { LocationForm } from './location-form'
-import { isAllDay } from './weekly-hours'
 
 function describeOvernightRange(range: HoursRange | undefined): string | null {
-  if (!range?.close || range.close > range.open) return null
+  if (!range?.close || !closesOnNextDay(range)) return null
   return isAllDay(range) ? 'All day' : 'Next day'
 }
 

@@ -1,4 +1,5 @@
 import type { HoursRange } from '@second-steep/domain/contracts/location'
+import { isAllDay, listDayRanges } from '@second-steep/domain/hours-ranges'
 import dayjs from 'dayjs'
 
 /** Monday first, as the week is displayed. */
@@ -15,18 +16,11 @@ export function formatClockTime(time: string): string {
   return dayjs(`2000-01-01T${time}`).format('h:mm A')
 }
 
-export function isAllDay({ open, close }: HoursRange): boolean {
-  return open === '00:00' && close === '00:00'
-}
-
 function formatRange(range: HoursRange): string {
   if (isAllDay(range)) return 'All day'
   return `${formatClockTime(range.open)} – ${formatClockTime(range.close)}`
 }
 
 export function formatDayRanges(hours: HoursRange[], day: number): string[] {
-  return hours
-    .filter((range) => range.day === day)
-    .sort((a, b) => a.open.localeCompare(b.open))
-    .map(formatRange)
+  return listDayRanges(hours, day).map(formatRange)
 }
