@@ -2,6 +2,7 @@ import './support/whole-app-mocks'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configure, fireEvent, screen } from '@testing-library/react-native'
+import axios from 'axios'
 
 import { useBagStore } from '@/stores/bag.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -123,4 +124,18 @@ describe('a member', () => {
     await pressControl('button', 'Profile')
     await expectText('Visa •••• 4821')
   })
+})
+
+test('a push that launches the app opens its order above Home', async () => {
+  const headers = { authorization: `Bearer ${token}` }
+  const { data: history } = await axios.get(`${server.apiUrl}/orders`, {
+    headers,
+  })
+  const [order] = history.items
+  const launchPush = { kind: 'ready', orderId: order.id, isOpened: true }
+  await renderApp({ ...server, token, launchPush })
+
+  await screen.findByRole('heading', { name: `Order ${order.number}` })
+  await pressControl('button', 'Back')
+  await expectText('Start order')
 })
