@@ -4,7 +4,6 @@ import { MemberFallback } from '@/components/auth/member-fallback'
 import { MembershipCard } from '@/components/card/membership-card'
 import { WalletButton } from '@/components/card/wallet-button'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { SkeletonBlock } from '@/components/ui/skeleton'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useMember } from '@/hooks/use-member'
 
@@ -20,9 +19,7 @@ export function CardScreen() {
           icon="barcode-outline"
           title={t('guestTitle')}
           message={t('guestMessage')}
-        >
-          <SkeletonBlock className="h-96 rounded-feature" />
-        </MemberFallback>
+        />
       </StackScreen>
     )
   }

@@ -4,7 +4,6 @@ import { MemberFallback } from '@/components/auth/member-fallback'
 import { EmptyGiftList, GiftList } from '@/components/gift/gift-list'
 import { StackFrame } from '@/components/layout/stack-frame'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { SkeletonBlock } from '@/components/ui/skeleton'
 import { useGiftList } from '@/hooks/use-gifts'
 
 export function GiftListScreen() {
@@ -28,11 +27,7 @@ export function GiftListScreen() {
           icon="gift-outline"
           title={t('list.guestTitle')}
           message={t('list.guestMessage')}
-        >
-          <SkeletonBlock className="h-28 rounded-card" />
-          <SkeletonBlock className="h-28 rounded-card" />
-          <SkeletonBlock className="h-28 rounded-card" />
-        </MemberFallback>
+        />
       )}
     </StackScreen>
   )

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { MemberFallback } from '@/components/auth/member-fallback'
 import { GiftFlow } from '@/components/gift/gift-flow'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { SkeletonBlock } from '@/components/ui/skeleton'
 import { useCafe } from '@/hooks/use-catalog'
 import { useMember } from '@/hooks/use-member'
 
@@ -24,10 +23,7 @@ export function GiftScreen() {
         icon="gift-outline"
         title={t('guestTitle')}
         message={t('guestMessage')}
-      >
-        <SkeletonBlock className="h-36 rounded-feature" />
-        <SkeletonBlock className="h-96 rounded-card" />
-      </MemberFallback>
+      />
     </StackScreen>
   )
 }

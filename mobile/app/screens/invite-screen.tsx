@@ -8,7 +8,6 @@ import { InviteSteps } from '@/components/invite/invite-steps'
 import { ReferralCounts } from '@/components/invite/referral-counts'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { PillButton } from '@/components/ui/pill-button'
-import { SkeletonBlock } from '@/components/ui/skeleton'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useReferralSummary } from '@/hooks/use-referral-summary'
 import { useShareText } from '@/hooks/use-system-actions'
@@ -28,11 +27,7 @@ export function InviteScreen() {
           icon="people-outline"
           title={headline}
           message={t('guestMessage')}
-        >
-          <SkeletonBlock className="h-36 rounded-feature" />
-          <SkeletonBlock className="h-32 rounded-card" />
-          <SkeletonBlock className="h-16 rounded-card" />
-        </MemberFallback>
+        />
       </StackScreen>
     )
   }

@@ -14,7 +14,8 @@ import { SavedCardsGroup } from '@/components/profile/saved-cards-group'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { Notice } from '@/components/ui/notice'
 import { PillButton } from '@/components/ui/pill-button'
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
+import { SkeletonGroup } from '@/components/ui/skeleton'
+import { SkeletonPanel } from '@/components/ui/skeleton-panel'
 import { useAccountDeletion } from '@/hooks/use-account-exit'
 import { useMember } from '@/hooks/use-member'
 import { useIsSignedIn } from '@/stores/session.store'
@@ -32,9 +33,8 @@ function MemberSections() {
   }
   if (error) return <LoadFailure error={error} onRetry={refetch} />
   return (
-    <SkeletonGroup className="gap-3">
-      <SkeletonBlock className="h-24 rounded-feature" />
-      <SkeletonBlock className="h-36 rounded-card" />
+    <SkeletonGroup>
+      <SkeletonPanel rowCount={3} />
     </SkeletonGroup>
   )
 }

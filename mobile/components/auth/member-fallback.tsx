@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { SignInPrompt } from '@/components/ui/sign-in-prompt'
 import { SkeletonGroup } from '@/components/ui/skeleton'
+import { SkeletonPanel } from '@/components/ui/skeleton-panel'
 import { useIsSignedIn } from '@/stores/session.store'
 
 interface Props extends ComponentProps<typeof SignInPrompt> {
@@ -15,5 +16,9 @@ export function MemberFallback({ query, children, ...promptProps }: Props) {
   if (!isSignedIn) return <SignInPrompt {...promptProps} />
   if (query.error)
     return <LoadFailure error={query.error} onRetry={query.refetch} />
-  return <SkeletonGroup className="gap-3">{children}</SkeletonGroup>
+  return (
+    <SkeletonGroup className="gap-3">
+      {children ?? <SkeletonPanel rowCount={4} />}
+    </SkeletonGroup>
+  )
 }
