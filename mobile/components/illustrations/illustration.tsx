@@ -2,16 +2,14 @@ import { memo } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Ellipse } from 'react-native-svg'
 
+import { IcedMatchaShape, PaperCupShape, TeacupShape } from './drink-shapes'
 import {
   ART_COLORS,
   CoinShape,
   GiftBoxShape,
   GiftLidShape,
-  IcedMatchaShape,
   LeafShape,
-  PaperCupShape,
   SparkleShape,
-  TeacupShape,
   TextedPhoneShape,
 } from './shapes'
 
