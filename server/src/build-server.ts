@@ -1,10 +1,9 @@
 import cookie from '@fastify/cookie'
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import websocket from '@fastify/websocket'
 import { SERVER_TIME_HEADER } from '@second-steep/domain/live'
 import fastify, { type FastifyBaseLogger } from 'fastify'
-import { serializerCompiler } from 'fastify-type-provider-zod'
+import helmet from 'helmet'
 
 import { registerCafeRoutes } from './cafe/routes'
 import type { ServerContext } from './context'
@@ -17,6 +16,7 @@ import { registerGuards } from './http/guards'
 import { registerOpenApi } from './http/openapi'
 import { registerValidation } from './http/validation'
 import { registerLiveRoutes } from './live/routes'
+import { RequestLogController } from './logger'
 
 const BODY_LIMIT_BYTES = 64 * 1024
 const SOCKET_MESSAGE_LIMIT_BYTES = 1024
@@ -27,7 +27,8 @@ const REQUEST_TIMEOUT_MS = 120_000
 
 async function registerHeaders(app: App, { settings, clock }: ServerContext) {
   const isHttps = settings.PUBLIC_URL.startsWith('https:')
-  await app.register(helmet, {
+  // Built once: @fastify/helmet parses these options again on every request.
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: isHttps,
     // The app loads menu pictures from another origin.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -38,6 +39,9 @@ async function registerHeaders(app: App, { settings, clock }: ServerContext) {
       },
     },
   })
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  )
   // Credentials are not allowed, so another origin cannot use the staff cookie.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -58,6 +62,7 @@ export async function buildServer(
   const loggerInstance: FastifyBaseLogger = context.logger
   const app: App = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: context.settings.TRUSTED_PROXIES ?? false,
@@ -65,7 +70,6 @@ export async function buildServer(
     frameworkErrors: handleError,
     return503OnClosing: false,
   })
-  app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(handleError)
   app.setNotFoundHandler(handleNotFound)
   registerValidation(app)

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify'
+import { type FastifyReply, type FastifyRequest, LogController } from 'fastify'
 import { type DestinationStream, type Logger, pino } from 'pino'
 
 // PostgreSQL and JSON.parse quote the offending value in their messages.
@@ -16,6 +16,23 @@ function serializeError(error: NodeJS.ErrnoException) {
 /** Logs the route pattern: a path or query may hold a token or phone number. */
 function serializeRequest(request: FastifyRequest) {
   return { method: request.method, route: request.routeOptions.url }
+}
+
+/** Logs one line per request, where Fastify's default is two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request')
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime }
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored')
+    else reply.log.info(fields, 'request completed')
+  }
 }
 
 export function createLogger(

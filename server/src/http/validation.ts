@@ -1,5 +1,5 @@
-import type { FastifySchemaCompiler } from 'fastify'
-import type * as z from 'zod'
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify'
+import * as z from 'zod'
 
 import type { App } from './app'
 import { Refusal } from './refusal'
@@ -29,8 +29,17 @@ const compileValidator: FastifySchemaCompiler<z.ZodType> =
     }
   }
 
+/** Parsing drops each field that the response schema does not list. */
+const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  const compiledSchema = z.compile(schema)
+  return (data) => JSON.stringify(compiledSchema.parse(data))
+}
+
 export function registerValidation(app: App): void {
   app.setValidatorCompiler(compileValidator)
+  app.setSerializerCompiler(compileSerializer)
 
   // HTTP clients send a JSON content type with a POST that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error')
