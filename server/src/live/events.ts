@@ -9,12 +9,15 @@ export type LiveEvent =
   | { type: 'account'; userId: string }
   | { type: 'order'; orderId: string; userId: string | null }
 
+/** An SQL expression that publishes `event` when it is evaluated. */
+export function buildNotification(event: LiveEvent) {
+  return sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`
+}
+
 /** Reaches every server process, once the surrounding transaction commits. */
 export async function publishLiveEvent(
   database: Database,
   event: LiveEvent,
 ): Promise<void> {
-  await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.execute(
-    database,
-  )
+  await sql`select ${buildNotification(event)}`.execute(database)
 }

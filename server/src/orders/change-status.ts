@@ -4,11 +4,17 @@ import {
 } from '@second-steep/domain/order-status'
 import type { Updateable } from 'kysely'
 
-import type { Transaction } from '../database/database'
+import type { Database, Transaction } from '../database/database'
 import { Refusal } from '../http/refusal'
-import { publishLiveEvent } from '../live/events'
+import {
+  buildNotification,
+  type LiveEvent,
+  publishLiveEvent,
+} from '../live/events'
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time'
 import type { OrderRow, OrdersTable } from './tables'
+
+type StatusChanges = Updateable<OrdersTable> & { status: OrderStatus }
 
 const STATUS_TIMEOUTS_MS: Partial<Record<OrderStatus, number>> = {
   pendingPayment: 5 * MINUTE_MS,
@@ -42,27 +48,48 @@ export function createStatusConflict({ number, status }: OrderRow): Refusal {
   )
 }
 
+function toOrderEvent({
+  id,
+  userId,
+}: Pick<OrderRow, 'id' | 'userId'>): LiveEvent {
+  return { type: 'order', orderId: id, userId }
+}
+
 export function publishOrderEvent(
   transaction: Transaction,
-  { id, userId }: Pick<OrderRow, 'id' | 'userId'>,
+  order: Pick<OrderRow, 'id' | 'userId'>,
 ): Promise<void> {
-  return publishLiveEvent(transaction, { type: 'order', orderId: id, userId })
+  return publishLiveEvent(transaction, toOrderEvent(order))
+}
+
+/**
+ * Builds the update that changes the status and publishes the event. It matches
+ * no row once the order has left `order.status`. Throws for an illegal transition.
+ */
+export function buildStatusUpdate(
+  database: Database,
+  order: OrderRow,
+  changes: StatusChanges,
+  now: Date,
+) {
+  if (!canTransition(order.status, changes.status))
+    throw createStatusConflict(order)
+  return database
+    .updateTable('orders')
+    .set({ ...changes, ...getStatusColumns(changes.status, now) })
+    .where('id', '=', order.id)
+    .where('status', '=', order.status)
+    .returningAll()
+    .returning(buildNotification(toOrderEvent(order)).as('notification'))
 }
 
 /** `order` must be locked by `transaction`. Throws for an illegal transition. */
 export async function changeOrderStatus(
   transaction: Transaction,
   order: OrderRow,
-  changes: Updateable<OrdersTable> & { status: OrderStatus },
+  changes: StatusChanges,
   now: Date,
 ): Promise<OrderRow> {
-  if (!canTransition(order.status, changes.status))
-    throw createStatusConflict(order)
-  await publishOrderEvent(transaction, order)
-  return transaction
-    .updateTable('orders')
-    .set({ ...changes, ...getStatusColumns(changes.status, now) })
-    .where('id', '=', order.id)
-    .returningAll()
-    .executeTakeFirstOrThrow()
+  const update = buildStatusUpdate(transaction, order, changes, now)
+  return update.executeTakeFirstOrThrow()
 }

@@ -5,7 +5,7 @@ import type {
   SaveCardOutcome,
 } from '../services/payment-provider'
 import { getRetryTime } from './retry-schedule'
-import { settleCharge } from './settle-charge'
+import { markOrderPaid, settleCharge } from './settle-charge'
 import type { PendingCharge } from './tables'
 
 type ChargeProgress = Pick<
@@ -81,6 +81,12 @@ export async function attemptCharge(
   charge: ChargeProgress,
 ): Promise<OrderRow> {
   const outcome = await requestCharge(context, order, charge)
+  // With no card to store, an approval needs no transaction around it.
+  if (outcome.status === 'approved' && !charge.shouldSaveCard) {
+    const { database, clock } = context
+    const paidOrder = await markOrderPaid(database, order, outcome, clock.now())
+    if (paidOrder) return paidOrder
+  }
   if (outcome.status === 'approved' || outcome.status === 'declined') {
     return settleCharge(context, order.id, outcome)
   }

@@ -1,7 +1,8 @@
 import { deleteSavedCards } from '../cards/saved-cards'
 import type { ServerContext } from '../context'
+import type { Database } from '../database/database'
 import { enqueueJob } from '../jobs/enqueue-job'
-import { changeOrderStatus, publishOrderEvent } from '../orders/change-status'
+import { buildStatusUpdate, publishOrderEvent } from '../orders/change-status'
 import { PAYMENT_TIMEOUT_REASON } from '../orders/expire-orders'
 import {
   declineOrder,
@@ -18,29 +19,56 @@ import { requestRefund } from './request-refund'
 
 type DefiniteOutcome = Approval | Decline | { status: 'notFound' }
 
-async function recordApproval(
-  { transaction, order, now }: LockedOrder,
-  approval: Approval,
-) {
-  const paymentColumns = {
+function getPaymentColumns(order: OrderRow, approval: Approval) {
+  return {
     paymentStatus: 'approved',
     paymentRef: approval.paymentRef,
     cardBrand: order.cardBrand ?? approval.card?.brand,
     cardLast4: order.cardLast4 ?? approval.card?.last4,
   } as const
-  if (order.status === 'pendingPayment') {
-    return changeOrderStatus(
-      transaction,
-      order,
-      { ...paymentColumns, status: 'paid', paidAt: now },
-      now,
+}
+
+/**
+ * Marks the order paid and deletes its pending charge, in one atomic statement.
+ * Returns undefined, and changes nothing, unless the order is `pendingPayment`.
+ */
+export async function markOrderPaid(
+  database: Database,
+  order: OrderRow,
+  approval: Approval,
+  now: Date,
+): Promise<OrderRow | undefined> {
+  if (order.status !== 'pendingPayment') return undefined
+  const update = buildStatusUpdate(
+    database,
+    order,
+    { ...getPaymentColumns(order, approval), status: 'paid', paidAt: now },
+    now,
+  )
+  return database
+    .with('paidOrder', () => update)
+    .with('settledCharge', (query) =>
+      query
+        .deleteFrom('pendingCharges')
+        .using('paidOrder')
+        .whereRef('orderId', '=', 'paidOrder.id'),
     )
-  }
+    .selectFrom('paidOrder')
+    .selectAll()
+    .executeTakeFirst()
+}
+
+async function recordApproval(
+  { transaction, order, now }: LockedOrder,
+  approval: Approval,
+) {
+  const paidOrder = await markOrderPaid(transaction, order, approval, now)
+  if (paidOrder) return paidOrder
 
   // The order was cancelled before its approval arrived.
   await transaction
     .updateTable('orders')
-    .set(paymentColumns)
+    .set(getPaymentColumns(order, approval))
     .where('id', '=', order.id)
     .execute()
   await requestRefund(
