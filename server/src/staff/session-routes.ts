@@ -8,14 +8,16 @@ import * as z from 'zod'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
 import { hashSessionToken } from '../http/session-token'
-import { findStaffByToken, STAFF_COOKIE_NAME } from './sessions'
-import { signInStaff, STAFF_SESSION_LIFETIME_MS } from './sign-in'
+import {
+  findStaffByToken,
+  renewStaffSession,
+  type SignedInStaff,
+  STAFF_COOKIE_NAME,
+  STAFF_SESSION_LIFETIME_MS,
+} from './sessions'
+import { signInStaff } from './sign-in'
 
-async function getSession(
-  context: ServerContext,
-  token: string | undefined,
-): Promise<StaffSession> {
-  const staff = token ? await findStaffByToken(context, token) : undefined
+function toStaffSession(staff: SignedInStaff | undefined): StaffSession {
   if (!staff) return { staff: null }
   const { id, name, email, role } = staff
   return { staff: { id, name, email, role, isDisabled: false } }
@@ -27,6 +29,7 @@ export function registerSessionRoutes(app: App, context: ServerContext): void {
     httpOnly: true,
     sameSite: 'strict',
     secure: context.settings.PUBLIC_URL.startsWith('https:'),
+    maxAge: STAFF_SESSION_LIFETIME_MS / 1000,
   } as const
 
   app.post(
@@ -41,11 +44,8 @@ export function registerSessionRoutes(app: App, context: ServerContext): void {
     },
     async (request, reply) => {
       const token = await signInStaff(context, request.body, request.ip)
-      reply.setCookie(STAFF_COOKIE_NAME, token, {
-        ...cookieOptions,
-        maxAge: STAFF_SESSION_LIFETIME_MS / 1000,
-      })
-      return getSession(context, token)
+      reply.setCookie(STAFF_COOKIE_NAME, token, cookieOptions)
+      return toStaffSession(await findStaffByToken(context, token))
     },
   )
 
@@ -54,13 +54,19 @@ export function registerSessionRoutes(app: App, context: ServerContext): void {
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Get the signed-in staff account',
+        summary: 'Get the signed-in staff account, and renew its session',
         response: { 200: staffSessionSchema },
       },
     },
     async (request, reply) => {
       reply.header('cache-control', 'no-store')
-      return getSession(context, request.cookies[STAFF_COOKIE_NAME])
+      const token = request.cookies[STAFF_COOKIE_NAME] ?? ''
+      const staff = await findStaffByToken(context, token)
+      if (staff) {
+        await renewStaffSession(context, staff)
+        reply.setCookie(STAFF_COOKIE_NAME, token, cookieOptions)
+      }
+      return toStaffSession(staff)
     },
   )
 

@@ -2,8 +2,10 @@ import type { StaffRole } from '@second-steep/domain/contracts/staff/account'
 
 import type { ServerContext } from '../context'
 import { hashSessionToken } from '../http/session-token'
+import { addMilliseconds, HOUR_MS } from '../time'
 
 export const STAFF_COOKIE_NAME = 'staff_session'
+export const STAFF_SESSION_LIFETIME_MS = 30 * 24 * HOUR_MS
 
 export interface SignedInStaff {
   id: string
@@ -25,4 +27,16 @@ export function findStaffByToken(
     .where('expiresAt', '>', clock.now())
     .where('disabledAt', 'is', null)
     .executeTakeFirst()
+}
+
+/** Restarts the session's lifetime, so a device in use stays signed in. */
+export async function renewStaffSession(
+  { database, clock }: ServerContext,
+  { sessionTokenHash }: SignedInStaff,
+): Promise<void> {
+  await database
+    .updateTable('staffSessions')
+    .set({ expiresAt: addMilliseconds(clock.now(), STAFF_SESSION_LIFETIME_MS) })
+    .where('tokenHash', '=', sessionTokenHash)
+    .execute()
 }

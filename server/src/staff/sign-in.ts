@@ -7,10 +7,9 @@ import type { Database, Transaction } from '../database/database'
 import { getNetworkKey } from '../http/network-key'
 import { Refusal } from '../http/refusal'
 import { createSessionToken, hashSessionToken } from '../http/session-token'
-import { addMilliseconds, HOUR_MS } from '../time'
+import { addMilliseconds } from '../time'
+import { STAFF_SESSION_LIFETIME_MS } from './sessions'
 import { assertNotThrottled, type SignInAttempt } from './sign-in-throttle'
-
-export const STAFF_SESSION_LIFETIME_MS = 30 * 24 * HOUR_MS
 
 /** Returns the stored hash that `password` matches, else null. */
 async function verifyPassword(

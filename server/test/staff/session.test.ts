@@ -85,7 +85,32 @@ describe('a session', () => {
     expect(await getSignedInStaff(client)).toBeNull()
   })
 
-  test('expires after 30 days', async () => {
+  test('lasts another 30 days each time it is read', async () => {
+    const client = await signInAsStaff(server, account)
+    server.clock.advanceTime(29 * 24 * HOUR_MS)
+    await getSignedInStaff(client)
+    server.clock.advanceTime(29 * 24 * HOUR_MS)
+
+    expect(await getSignedInStaff(client)).toMatchObject({ id: account.id })
+  })
+
+  test('renews its cookie when it is read', async () => {
+    const client = await signInAsStaff(server, account)
+    const { headers } = await client.get('/staff/session')
+
+    expect(headers['set-cookie']).toContain(
+      `${client.headers.cookie}; Max-Age=2592000`,
+    )
+  })
+
+  test('loses its cookie on signing out', async () => {
+    const client = await signInAsStaff(server, account)
+    const { headers } = await client.delete('/staff/session')
+
+    expect(headers['set-cookie']).toContain('staff_session=; Max-Age=0')
+  })
+
+  test('expires after 30 days without use', async () => {
     const client = await signInAsStaff(server, account)
     server.clock.advanceTime(30 * 24 * HOUR_MS)
     expect(await getSignedInStaff(client)).toBeNull()
