@@ -70,8 +70,10 @@ export function submitOrder(member, request, idempotencyKey = randomUUID()) {
 export async function createTestCafe(owner, locationOverrides = {}) {
   const createRecord = async (path, record) =>
     getSuccessBody(await owner.post(path, record))
+  const locationCount = getSuccessBody(await owner.get('/locations')).length
   const location = await createRecord('/staff/locations', {
-    name: 'Test Street',
+    name:
+      locationCount === 0 ? 'Test Street' : `Test Street ${locationCount + 1}`,
     address: '1 Test Street',
     phone: '+12025550100',
     timeZone: 'America/New_York',

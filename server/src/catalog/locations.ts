@@ -3,10 +3,33 @@ import type {
   LocationUpdate,
 } from '@second-steep/domain/contracts/staff/location-input'
 import { formatTaxPercentage } from '@second-steep/domain/tax-rate'
+import { foldText } from '@second-steep/domain/text'
 
 import type { Transaction } from '../database/database'
+import { Refusal } from '../http/refusal'
 import type { CatalogEditor } from './edit-catalog'
 import { assertRecordsExist, incrementVersion, requireRecord } from './records'
+
+/** Also stops a repeated request from adding a location twice. */
+async function assertNameIsFree(
+  transaction: Transaction,
+  name: string,
+  ownId?: string,
+) {
+  const locations = await transaction
+    .selectFrom('locations')
+    .select(['id', 'name'])
+    .execute()
+  const location = locations.find(
+    (location) => foldText(location.name) === foldText(name),
+  )
+  if (location && location.id !== ownId) {
+    throw new Refusal(
+      'locationNameTaken',
+      `There is already a location called ${location.name}.`,
+    )
+  }
+}
 
 async function copyMenu(
   transaction: Transaction,
@@ -34,6 +57,7 @@ export async function createLocation(
   { transaction, recordAudit }: CatalogEditor,
   { copyMenuFromId, hours, ...columns }: LocationInput,
 ): Promise<string> {
+  await assertNameIsFree(transaction, columns.name)
   const { id } = await transaction
     .insertInto('locations')
     .values({ ...columns, hours: JSON.stringify(hours) })
@@ -67,6 +91,7 @@ export async function updateLocation(
       .executeTakeFirst(),
     'location',
   )
+  if (columns.name) await assertNameIsFree(transaction, columns.name, id)
   // Pausing keeps the version, so it does not make an open form stale.
   if (hasSettingsChange(update)) {
     await incrementVersion(transaction, 'locations', id, version)

@@ -32,8 +32,8 @@ export async function startCatalogServer() {
   const createRecord = async (path, record) =>
     getSuccessBody(await owner.post(`/staff/${path}`, record))
   const createLocation = (fields?) =>
-    createRecord('locations', { ...LOCATION, ...fields })
-  const alder = await createLocation()
+    createRecord('locations', { ...LOCATION, name: randomUUID(), ...fields })
+  const alder = await createLocation({ name: LOCATION.name })
   const canal = await createLocation({ name: 'Canal Yard' })
 
   /** By default each item has a category of its own. */

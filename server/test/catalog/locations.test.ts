@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest'
 
+import {
+  countOutcomes,
+  runConcurrently,
+} from '../../../test/support/membership'
 import { LOCATION, startCatalogServer } from './catalog-fixture'
 
 const server = await startCatalogServer()
@@ -49,10 +53,19 @@ describe('the cached opening state', () => {
 
 describe('adding a location', () => {
   test('lists it for guests', async () => {
-    expect(await findLocation(await createLocation())).toMatchObject({
+    const location = await createLocation({ name: 'Mill Lane' })
+    expect(await findLocation(location)).toMatchObject({
       ...LOCATION,
+      name: 'Mill Lane',
       accepting: true,
     })
+  })
+
+  test('happens once when the request is repeated', async () => {
+    const responses = await runConcurrently(3, () =>
+      owner.post('/staff/locations', { ...LOCATION, name: 'Dock Road' }),
+    )
+    expect(countOutcomes(responses)).toEqual({ 201: 1, locationNameTaken: 2 })
   })
 
   test('stores its phone in E.164', async () => {
@@ -145,4 +158,9 @@ describe('editing a location', () => {
       body: { message: expect.stringContaining(expectedText) },
     })
   })
+})
+
+test("a location cannot take another's name, in any case", async () => {
+  const { body } = await patchLocation(owner, canal, { name: 'ALDER street' })
+  expect(body.code).toBe('locationNameTaken')
 })
