@@ -1,6 +1,6 @@
 import { formatPhone } from '@second-steep/domain/phone'
 
-import { useCafe } from './use-catalog'
+import { useCafe } from '@/hooks/catalog/use-catalog'
 
 /** Returns a function that formats an E.164 number for the cafe's country. */
 export function usePhoneFormatter() {

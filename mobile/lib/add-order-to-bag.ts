@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto'
 
 import { toApiProblem } from '@/api/problem'
 import { queryKeys } from '@/api/query-keys'
-import { getMenuQuery } from '@/hooks/use-catalog'
+import { getMenuQuery } from '@/hooks/catalog/use-catalog'
 import { useBagStore } from '@/stores/bag.store'
 import type { ReorderOutcome } from '@/stores/reorder.store'
 

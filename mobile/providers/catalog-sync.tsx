@@ -2,8 +2,12 @@ import type { CafeLocation } from '@second-steep/domain/contracts/location'
 import { isTakingOrders } from '@second-steep/domain/fulfilment'
 import { useEffect } from 'react'
 
-import { useCafe, useCurrentMenu, useRewards } from '@/hooks/use-catalog'
-import { useLocations } from '@/hooks/use-locations'
+import {
+  useCafe,
+  useCurrentMenu,
+  useRewards,
+} from '@/hooks/catalog/use-catalog'
+import { useLocations } from '@/hooks/catalog/use-locations'
 import { getServerNowMs } from '@/lib/server-clock'
 import { useBagStore } from '@/stores/bag.store'
 

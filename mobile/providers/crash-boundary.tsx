@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { ScreenBody } from '@/components/layout/screen-body'
 import { PillButton } from '@/components/ui/pill-button'
 import { StateMessage } from '@/components/ui/state-message'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 
 import { useServices } from './services-context'
 

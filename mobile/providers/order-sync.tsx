@@ -1,9 +1,9 @@
-import { useLiveUpdates } from '@/hooks/use-live-updates'
-import { useActiveOrders } from '@/hooks/use-member-orders'
-import { usePaymentRecovery } from '@/hooks/use-payment-recovery'
-import { usePlacedOrderRedirect } from '@/hooks/use-placed-order-redirect'
-import { usePushMessages } from '@/hooks/use-push-messages'
-import { usePushRegistration } from '@/hooks/use-push-registration'
+import { useLiveUpdates } from '@/hooks/sync/use-live-updates'
+import { useActiveOrders } from '@/hooks/order/use-member-orders'
+import { usePaymentRecovery } from '@/hooks/checkout/use-payment-recovery'
+import { usePlacedOrderRedirect } from '@/hooks/checkout/use-placed-order-redirect'
+import { usePushMessages } from '@/hooks/sync/use-push-messages'
+import { usePushRegistration } from '@/hooks/sync/use-push-registration'
 
 /** Keeps orders current on every screen, and active ones cached for offline use. */
 export function OrderSync() {

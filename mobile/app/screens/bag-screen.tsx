@@ -10,10 +10,10 @@ import { ReorderNotice } from '@/components/history/reorder-notice'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { OrderingNotices } from '@/components/location/ordering-notices'
 import { PillButton } from '@/components/ui/pill-button'
-import { useBagReview } from '@/hooks/use-bag-review'
-import { useLineActions } from '@/hooks/use-line-actions'
+import { useBagReview } from '@/hooks/bag/use-bag-review'
+import { useLineActions } from '@/hooks/bag/use-line-actions'
 import { useOpenTab } from '@/hooks/use-open-tab'
-import { usePaymentAttempt } from '@/hooks/use-payment-recovery'
+import { usePaymentAttempt } from '@/hooks/checkout/use-payment-recovery'
 
 export function BagScreen() {
   const { t } = useTranslation('bag')

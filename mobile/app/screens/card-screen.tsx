@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/auth/member-fallback'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { MembershipCard } from '@/components/card/membership-card'
 import { WalletButton } from '@/components/card/wallet-button'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 
 export function CardScreen() {
   const { t } = useTranslation('card')

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { CheckoutFallback } from '@/components/checkout/checkout-fallback'
 import { MemberCheckout } from '@/components/checkout/member-checkout'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 
 export function CheckoutScreen() {
   const { t } = useTranslation('checkout')

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/auth/member-fallback'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { EmptyGiftList, GiftList } from '@/components/gift/gift-list'
 import { StackFrame } from '@/components/layout/stack-frame'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { useGiftList } from '@/hooks/use-gifts'
+import { useGiftList } from '@/hooks/gift/use-gifts'
 
 export function GiftListScreen() {
   const { t } = useTranslation('gift')

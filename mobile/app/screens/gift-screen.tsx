@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/auth/member-fallback'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { GiftFlow } from '@/components/gift/gift-flow'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { useCafe } from '@/hooks/use-catalog'
-import { useMember } from '@/hooks/use-member'
+import { useCafe } from '@/hooks/catalog/use-catalog'
+import { useMember } from '@/hooks/member/use-member'
 
 export function GiftScreen() {
   const { t } = useTranslation('gift')

@@ -1,7 +1,7 @@
 import { REFERRAL_BONUS_COINS } from '@second-steep/domain/limits'
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/auth/member-fallback'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { IllustratedBanner } from '@/components/illustrations/illustrated-banner'
 import { InviteLinkPanel } from '@/components/invite/invite-link-panel'
 import { InviteSteps } from '@/components/invite/invite-steps'
@@ -9,7 +9,7 @@ import { ReferralCounts } from '@/components/invite/referral-counts'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { PillButton } from '@/components/ui/pill-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useReferralSummary } from '@/hooks/use-referral-summary'
+import { useReferralSummary } from '@/hooks/member/use-referral-summary'
 import { useShareText } from '@/hooks/use-system-actions'
 
 export function InviteScreen() {

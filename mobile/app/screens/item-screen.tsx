@@ -6,7 +6,7 @@ import { ItemSkeleton } from '@/components/item/item-skeleton'
 import { MissingItem } from '@/components/item/missing-item'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { LoadFailure } from '@/components/ui/load-failure'
-import { useCurrentMenu } from '@/hooks/use-catalog'
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 
 export function ItemScreen({ route: { params } }: StackRouteProps<'Item'>) {
   const { t } = useTranslation('item')

@@ -7,7 +7,7 @@ import { IllustratedHero } from '@/components/illustrations/illustrated-banner'
 import { GuestInvitation } from '@/components/invite/guest-invitation'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { PillButton } from '@/components/ui/pill-button'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 import { useOpenTab } from '@/hooks/use-open-tab'
 import { useIsSignedIn } from '@/stores/session.store'
 

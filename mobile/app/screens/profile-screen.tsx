@@ -16,8 +16,8 @@ import { Notice } from '@/components/ui/notice'
 import { PillButton } from '@/components/ui/pill-button'
 import { SkeletonGroup } from '@/components/ui/skeleton'
 import { SkeletonPanel } from '@/components/ui/skeleton-panel'
-import { useAccountDeletion } from '@/hooks/use-account-exit'
-import { useMember } from '@/hooks/use-member'
+import { useAccountDeletion } from '@/hooks/auth/use-account-exit'
+import { useMember } from '@/hooks/member/use-member'
 import { useIsSignedIn } from '@/stores/session.store'
 
 function MemberSections() {

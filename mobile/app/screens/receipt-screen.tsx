@@ -2,7 +2,7 @@ import { isActiveStatus } from '@second-steep/domain/order-status'
 import { useTranslation } from 'react-i18next'
 
 import type { StackRouteProps } from '@/app/routes'
-import { MemberFallback } from '@/components/auth/member-fallback'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { HistorySkeleton } from '@/components/history/history-skeleton'
 import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
@@ -15,9 +15,9 @@ import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { RoundButton } from '@/components/ui/round-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useOrderDetail } from '@/hooks/use-member-orders'
+import { useOrderDetail } from '@/hooks/order/use-member-orders'
 import { useShareText } from '@/hooks/use-system-actions'
-import { formatReceiptText } from '@/lib/format-receipt-text'
+import { formatReceiptText } from '@/lib/text/format-receipt-text'
 
 export function ReceiptScreen({
   navigation,

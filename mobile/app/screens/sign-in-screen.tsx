@@ -5,8 +5,8 @@ import type { StackRouteProps } from '@/app/routes'
 import { CodeStep } from '@/components/auth/code-step'
 import { InviteResultStep } from '@/components/auth/invite-result-step'
 import { PhoneStep } from '@/components/auth/phone-step'
-import { type SentCode, useCodeVerification } from '@/hooks/use-sign-in'
-import { useSignInForm } from '@/hooks/use-sign-in-form'
+import { type SentCode, useCodeVerification } from '@/hooks/auth/use-sign-in'
+import { useSignInForm } from '@/hooks/auth/use-sign-in-form'
 import { useIsSignedIn } from '@/stores/session.store'
 
 export function SignInScreen({ navigation, route }: StackRouteProps<'SignIn'>) {

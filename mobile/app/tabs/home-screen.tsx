@@ -9,7 +9,7 @@ import { TabScreen } from '@/components/layout/tab-screen'
 import { ClosedNotice } from '@/components/location/closed-notice'
 import { LocationChangeNotice } from '@/components/location/location-change-notice'
 import { LocationChip } from '@/components/location/location-chip'
-import { TabSections } from '@/components/rewards/tab-sections'
+import { TabSections } from '@/components/layout/tab-sections'
 import { ActiveOrderCards } from '@/components/tracking/active-order-cards'
 
 export function HomeScreen() {

@@ -10,7 +10,7 @@ import { MenuSkeleton } from '@/components/menu/menu-skeleton'
 import { BalancePill } from '@/components/navigation/balance-pill'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { StateMessage } from '@/components/ui/state-message'
-import { useCurrentMenu } from '@/hooks/use-catalog'
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 
 function MenuContent(props: CategoryRequestProps) {
   const { t } = useTranslation('menu')

@@ -6,7 +6,7 @@ import { CoinsGuide } from '@/components/rewards/coins-guide'
 import { ProgrammeCard } from '@/components/rewards/programme-card'
 import { RewardCards } from '@/components/rewards/reward-cards'
 import { SharingActions } from '@/components/rewards/sharing-actions'
-import { TabSections } from '@/components/rewards/tab-sections'
+import { TabSections } from '@/components/layout/tab-sections'
 import { useIsSignedIn } from '@/stores/session.store'
 
 export function RewardsScreen() {

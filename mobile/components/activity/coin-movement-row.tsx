@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Tappable } from '@/components/ui/tappable'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 py-2.5 pl-3.5 pr-2'
 

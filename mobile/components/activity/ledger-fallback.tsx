@@ -5,7 +5,7 @@ import { LoadFailure } from '@/components/ui/load-failure'
 import { PillButton } from '@/components/ui/pill-button'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
 import { StateMessage } from '@/components/ui/state-message'
-import type { LedgerFilter, useLedger } from '@/hooks/use-ledger'
+import type { LedgerFilter, useLedger } from '@/hooks/rewards/use-ledger'
 import { useOpenTab } from '@/hooks/use-open-tab'
 
 type LedgerQueryResult = ReturnType<typeof useLedger>

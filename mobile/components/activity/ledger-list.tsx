@@ -14,11 +14,11 @@ import {
   LEDGER_FILTERS,
   type LedgerFilter,
   useLedger,
-} from '@/hooks/use-ledger'
-import { useMember } from '@/hooks/use-member'
+} from '@/hooks/rewards/use-ledger'
+import { useMember } from '@/hooks/member/use-member'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
-import { formatMonth } from '@/lib/format-time'
+import { formatMonth } from '@/lib/text/format-time'
 
 import { LedgerRow } from './ledger-row'
 import { LedgerFallback } from './ledger-fallback'

@@ -6,7 +6,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 
 import type { IconName } from '@/components/ui/icon'
-import { describeLedgerEntry } from '@/lib/describe-ledger-entry'
+import { describeLedgerEntry } from '@/lib/text/describe-ledger-entry'
 
 import { CoinMovementRow } from './coin-movement-row'
 

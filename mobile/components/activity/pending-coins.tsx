@@ -3,8 +3,8 @@ import { hasPendingCoins } from '@second-steep/domain/order-status'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useActiveOrders } from '@/hooks/use-member-orders'
-import { joinDetails } from '@/lib/describe-order'
+import { useActiveOrders } from '@/hooks/order/use-member-orders'
+import { joinDetails } from '@/lib/text/describe-order'
 
 import { CoinMovementRow } from './coin-movement-row'
 

@@ -17,7 +17,7 @@ import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { TextButton } from '@/components/ui/text-button'
 import { usePhoneFormatter } from '@/hooks/use-phone-formatter'
-import type { SentCode, useCodeVerification } from '@/hooks/use-sign-in'
+import type { SentCode, useCodeVerification } from '@/hooks/auth/use-sign-in'
 
 import { CodeCells } from './code-cells'
 import { ResendButton } from './resend-button'

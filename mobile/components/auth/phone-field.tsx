@@ -8,7 +8,7 @@ import {
 
 import { Icon } from '@/components/ui/icon'
 import { TextField, type TextFieldProps } from '@/components/ui/text-field'
-import { useCafe } from '@/hooks/use-catalog'
+import { useCafe } from '@/hooks/catalog/use-catalog'
 
 interface Props<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>

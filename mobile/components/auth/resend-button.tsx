@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { TextButton } from '@/components/ui/text-button'
 import { useClockValue } from '@/hooks/use-clock-value'
-import { type SentCode, useCodeRequest } from '@/hooks/use-sign-in'
+import { type SentCode, useCodeRequest } from '@/hooks/auth/use-sign-in'
 import { showConfirmationToast } from '@/lib/feedback'
 
 interface Props {

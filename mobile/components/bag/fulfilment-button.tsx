@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { Tappable } from '@/components/ui/tappable'
 import { MODE_ICONS } from '@/constants/mode-icons'
-import type { BagReview } from '@/hooks/use-bag-review'
-import { describeFulfilment, joinDetails } from '@/lib/describe-order'
+import type { BagReview } from '@/hooks/bag/use-bag-review'
+import { describeFulfilment, joinDetails } from '@/lib/text/describe-order'
 
 interface Props {
   review: BagReview

@@ -7,7 +7,7 @@ import { TierEmblem } from '@/components/rewards/tier-emblem'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { useMaxBrightness } from '@/hooks/use-max-brightness'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 import { MemberBarcode } from './member-barcode'
 

@@ -4,7 +4,7 @@ import { toApiProblem } from '@/api/problem'
 import { FieldError } from '@/components/ui/field-error'
 import { PillButton } from '@/components/ui/pill-button'
 import { useIsOnline } from '@/hooks/use-is-online'
-import { useWalletPass } from '@/hooks/use-wallet-pass'
+import { useWalletPass } from '@/hooks/member/use-wallet-pass'
 
 export function WalletButton() {
   const { t } = useTranslation('card')

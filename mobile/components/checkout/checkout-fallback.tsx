@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { SignInPrompt } from '@/components/ui/sign-in-prompt'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 import { useIsSignedIn } from '@/stores/session.store'
 
 /** The guest, error or loading state of Checkout. */

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { Tappable } from '@/components/ui/tappable'
 import { MODE_ICONS } from '@/constants/mode-icons'
-import type { BagReview } from '@/hooks/use-bag-review'
+import type { BagReview } from '@/hooks/bag/use-bag-review'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import { describeFulfilment } from '@/lib/describe-order'
+import { describeFulfilment } from '@/lib/text/describe-order'
 
 export function FulfilmentPanel({
   bag,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ControlledField } from '@/components/ui/controlled-field'
 import { Panel } from '@/components/ui/panel'
-import type { CheckoutForm } from '@/hooks/use-checkout-form'
+import type { CheckoutForm } from '@/hooks/checkout/use-checkout-form'
 
 export function NamePanel({ form }: { form: CheckoutForm }) {
   const { t } = useTranslation('checkout')

@@ -3,7 +3,7 @@ import { formatCents } from '@second-steep/domain/money'
 import { useTranslation } from 'react-i18next'
 
 import { PillButton } from '@/components/ui/pill-button'
-import type { CheckoutForm } from '@/hooks/use-checkout-form'
+import type { CheckoutForm } from '@/hooks/checkout/use-checkout-form'
 import { useCheckoutStore } from '@/stores/checkout.store'
 
 interface Props {

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui/notice'
-import { usePaymentAttempt } from '@/hooks/use-payment-recovery'
+import { usePaymentAttempt } from '@/hooks/checkout/use-payment-recovery'
 import { useCheckoutStore } from '@/stores/checkout.store'
 
 /** Says why the last press on Pay placed no order; otherwise renders nothing. */

@@ -15,8 +15,8 @@ import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Tag } from '@/components/ui/tag'
 import { TextButton } from '@/components/ui/text-button'
-import type { PaymentSelection } from '@/hooks/use-payment-choice'
-import { describeCard, formatCardExpiry } from '@/lib/describe-card'
+import type { PaymentSelection } from '@/hooks/checkout/use-payment-choice'
+import { describeCard, formatCardExpiry } from '@/lib/text/describe-card'
 
 function CardExpiry({ card }: { card: SavedCard }) {
   const { t } = useTranslation('checkout')

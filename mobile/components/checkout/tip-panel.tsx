@@ -11,7 +11,7 @@ import { Chip } from '@/components/ui/chip'
 import { ControlledField } from '@/components/ui/controlled-field'
 import { Notice } from '@/components/ui/notice'
 import { Panel } from '@/components/ui/panel'
-import type { CheckoutForm } from '@/hooks/use-checkout-form'
+import type { CheckoutForm } from '@/hooks/checkout/use-checkout-form'
 
 const TIP_CHOICES = [...TIP_PERCENTAGES, 'custom'] as const
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/ui/app-text'
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
-import type { CheckoutForm } from '@/hooks/use-checkout-form'
-import { summarizeLines } from '@/lib/describe-order'
+import type { CheckoutForm } from '@/hooks/checkout/use-checkout-form'
+import { summarizeLines } from '@/lib/text/describe-order'
 
 export function TotalsPanel({ form }: { form: CheckoutForm }) {
   const { t } = useTranslation()

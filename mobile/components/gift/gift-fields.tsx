@@ -13,7 +13,7 @@ import { Chip } from '@/components/ui/chip'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { ControlledField } from '@/components/ui/controlled-field'
 import { Panel } from '@/components/ui/panel'
-import type { useGiftForm } from '@/hooks/use-gift-form'
+import type { useGiftForm } from '@/hooks/gift/use-gift-form'
 
 const QUICK_AMOUNTS = [MIN_GIFT_COINS, 25, 50, 100]
 

@@ -3,7 +3,7 @@ import type { User } from '@second-steep/domain/contracts/user'
 import type { CountryCode } from '@second-steep/domain/phone'
 import { useState } from 'react'
 
-import { useGiftSubmission } from '@/hooks/use-gift-submission'
+import { useGiftSubmission } from '@/hooks/gift/use-gift-submission'
 
 import { GiftConfirmSheet } from './gift-confirm-sheet'
 import { GiftForm } from './gift-form'

@@ -16,7 +16,7 @@ import { DiscardGuard } from '@/components/navigation/discard-guard'
 import { AppText } from '@/components/ui/app-text'
 import { PillButton } from '@/components/ui/pill-button'
 import { RoundButton } from '@/components/ui/round-button'
-import { useGiftForm } from '@/hooks/use-gift-form'
+import { useGiftForm } from '@/hooks/gift/use-gift-form'
 import { useIsOnline } from '@/hooks/use-is-online'
 
 import { GiftFields } from './gift-fields'

@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import { Illustration } from '@/components/illustrations/illustration'
 import { AppText } from '@/components/ui/app-text'
 import { RoundButton } from '@/components/ui/round-button'
-import { useUnseenGift } from '@/hooks/use-gifts'
-import { describeCounterparty } from '@/lib/describe-gift'
+import { useUnseenGift } from '@/hooks/gift/use-gifts'
+import { describeCounterparty } from '@/lib/text/describe-gift'
 
 export function GiftGreeting() {
   const { t } = useTranslation(['gift', 'common'])

@@ -8,7 +8,7 @@ import { PillButton } from '@/components/ui/pill-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { StateMessage } from '@/components/ui/state-message'
 import { GUTTER } from '@/constants/layout'
-import type { useGiftList } from '@/hooks/use-gifts'
+import type { useGiftList } from '@/hooks/gift/use-gifts'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 

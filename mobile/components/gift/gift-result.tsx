@@ -7,9 +7,12 @@ import { StackScreen } from '@/components/layout/stack-screen'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { ValueRow } from '@/components/ui/value-row'
-import { useReferralSummary } from '@/hooks/use-referral-summary'
+import { useReferralSummary } from '@/hooks/member/use-referral-summary'
 import { useShareText } from '@/hooks/use-system-actions'
-import { describeCounterparty, formatGiftExpiry } from '@/lib/describe-gift'
+import {
+  describeCounterparty,
+  formatGiftExpiry,
+} from '@/lib/text/describe-gift'
 
 export function GiftResult({ gift }: { gift: Gift }) {
   const { t } = useTranslation(['gift', 'common'])

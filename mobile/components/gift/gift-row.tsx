@@ -11,8 +11,11 @@ import { IconTile } from '@/components/ui/icon-tile'
 import { Panel } from '@/components/ui/panel'
 import { Tag, type TagVariant } from '@/components/ui/tag'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import { describeCounterparty, formatGiftExpiry } from '@/lib/describe-gift'
-import { formatDayAndTime } from '@/lib/format-time'
+import {
+  describeCounterparty,
+  formatGiftExpiry,
+} from '@/lib/text/describe-gift'
+import { formatDayAndTime } from '@/lib/text/format-time'
 
 const DIRECTION_STYLES = {
   sent: {

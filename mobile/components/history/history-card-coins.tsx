@@ -5,8 +5,8 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
-import { joinDetails } from '@/lib/describe-order'
-import { isOrderReversed } from '@/lib/describe-refund'
+import { joinDetails } from '@/lib/text/describe-order'
+import { isOrderReversed } from '@/lib/text/describe-refund'
 
 export function HistoryCardCoins({ order }: { order: Order }) {
   const { t } = useTranslation('history')

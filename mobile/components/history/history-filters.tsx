@@ -6,7 +6,7 @@ import { useDebouncedCallback } from 'use-debounce'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
-import type { HistoryFilter } from '@/hooks/use-order-history'
+import type { HistoryFilter } from '@/hooks/order/use-order-history'
 
 const STATUS_FILTERS = [undefined, 'active', 'completed', 'cancelled'] as const
 const SEARCH_DEBOUNCE_MS = 250

@@ -8,10 +8,10 @@ import { NextPageStatus } from '@/components/ui/next-page-status'
 import { SectionHead } from '@/components/ui/section-head'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { GUTTER } from '@/constants/layout'
-import type { useOrderHistory } from '@/hooks/use-order-history'
+import type { useOrderHistory } from '@/hooks/order/use-order-history'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
-import { formatMonth } from '@/lib/format-time'
+import { formatMonth } from '@/lib/text/format-time'
 
 import { HistoryCard } from './history-card'
 

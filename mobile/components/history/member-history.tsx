@@ -7,7 +7,7 @@ import {
   type HistoryFilter,
   isHistoryFiltered,
   useOrderHistory,
-} from '@/hooks/use-order-history'
+} from '@/hooks/order/use-order-history'
 
 import { HistoryEmpty } from './history-empty'
 import { HistoryFilters } from './history-filters'

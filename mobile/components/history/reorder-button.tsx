@@ -2,7 +2,7 @@ import type { Order } from '@second-steep/domain/contracts/order'
 import { useTranslation } from 'react-i18next'
 
 import { PillButton } from '@/components/ui/pill-button'
-import { useReorder } from '@/hooks/use-reorder'
+import { useReorder } from '@/hooks/order/use-reorder'
 
 interface Props {
   order: Order

@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/ui/app-text'
 import { Notice } from '@/components/ui/notice'
 import { TextButton } from '@/components/ui/text-button'
-import { describeBagChange, describePriceChanges } from '@/lib/describe-reorder'
+import {
+  describeBagChange,
+  describePriceChanges,
+} from '@/lib/text/describe-reorder'
 import { useBagStore } from '@/stores/bag.store'
 import { type PlannedReorder, useReorderStore } from '@/stores/reorder.store'
 

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { TextButton } from '@/components/ui/text-button'
-import { describeSkippedLine } from '@/lib/describe-reorder'
+import { describeSkippedLine } from '@/lib/text/describe-reorder'
 
 interface Props {
   skippedLine: SkippedLine

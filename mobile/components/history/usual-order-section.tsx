@@ -8,8 +8,8 @@ import { SectionHead } from '@/components/ui/section-head'
 import { TextButton } from '@/components/ui/text-button'
 import { useIsCompact } from '@/hooks/use-is-compact'
 import { useOpenTab } from '@/hooks/use-open-tab'
-import { useUsualOrder } from '@/hooks/use-usual-order'
-import { describeLineChoices, summarizeLines } from '@/lib/describe-order'
+import { useUsualOrder } from '@/hooks/order/use-usual-order'
+import { describeLineChoices, summarizeLines } from '@/lib/text/describe-order'
 
 import { ReorderButton } from './reorder-button'
 

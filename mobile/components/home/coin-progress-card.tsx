@@ -13,8 +13,8 @@ import { ProgressTrack } from '@/components/ui/progress-track'
 import { Tappable } from '@/components/ui/tappable'
 import { useIsCompact } from '@/hooks/use-is-compact'
 import { useOpenTab } from '@/hooks/use-open-tab'
-import { useNextReward } from '@/hooks/use-reward-offers'
-import { joinDetails } from '@/lib/describe-order'
+import { useNextReward } from '@/hooks/rewards/use-reward-offers'
+import { joinDetails } from '@/lib/text/describe-order'
 
 type NextReward = NonNullable<ReturnType<typeof useNextReward>>
 

@@ -1,6 +1,6 @@
-import { SectionFallback } from '@/components/rewards/section-fallback'
+import { SectionFallback } from '@/components/ui/section-fallback'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 import { useIsSignedIn } from '@/stores/session.store'
 
 import { CoinProgressCard } from './coin-progress-card'

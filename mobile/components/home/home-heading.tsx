@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 import { useIsSignedIn } from '@/stores/session.store'
 
 function getDayPeriod() {

@@ -4,16 +4,16 @@ import { cx } from 'class-variance-authority'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import { SectionFallback } from '@/components/rewards/section-fallback'
+import { SectionFallback } from '@/components/ui/section-fallback'
 import { AppText } from '@/components/ui/app-text'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { SectionHead } from '@/components/ui/section-head'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
-import { useCurrentMenu } from '@/hooks/use-catalog'
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 import { useIsCompact } from '@/hooks/use-is-compact'
 import { useOpenTab } from '@/hooks/use-open-tab'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 function CategoryTile({
   category,

@@ -12,7 +12,7 @@ import { TierEmblem } from '@/components/rewards/tier-emblem'
 import { AppText } from '@/components/ui/app-text'
 import { RoundButton } from '@/components/ui/round-button'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { useTierPromotion } from '@/hooks/use-tier-promotion'
+import { useTierPromotion } from '@/hooks/rewards/use-tier-promotion'
 
 export function TierCelebration({ member }: { member: User }) {
   const { t } = useTranslation(['home', 'common'])

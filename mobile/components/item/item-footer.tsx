@@ -10,8 +10,8 @@ import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { PillButton } from '@/components/ui/pill-button'
 import { QuantityStepper } from '@/components/ui/quantity-stepper'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import type { ItemFormState } from '@/hooks/use-item-form'
-import { joinDetails } from '@/lib/describe-order'
+import type { ItemFormState } from '@/hooks/item/use-item-form'
+import { joinDetails } from '@/lib/text/describe-order'
 
 function describeBlocker(form: ItemFormState): string | null {
   if (!form.pricing.ok) {

@@ -4,7 +4,7 @@ import { ChoiceRow } from '@/components/ui/choice-row'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { Notice } from '@/components/ui/notice'
 import { TextButton } from '@/components/ui/text-button'
-import type { RewardOffer } from '@/hooks/use-item-reward'
+import type { RewardOffer } from '@/hooks/item/use-item-reward'
 
 interface Props {
   offer: RewardOffer

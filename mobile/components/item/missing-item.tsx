@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { LocationSheet } from '@/components/location/location-sheet'
 import { PillButton } from '@/components/ui/pill-button'
 import { StateMessage } from '@/components/ui/state-message'
-import { useCurrentLocation } from '@/hooks/use-locations'
+import { useCurrentLocation } from '@/hooks/catalog/use-locations'
 import { useOpenTab } from '@/hooks/use-open-tab'
 
 export function MissingItem({

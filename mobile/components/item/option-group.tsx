@@ -16,7 +16,7 @@ import { AppText } from '@/components/ui/app-text'
 import { ChoiceRow } from '@/components/ui/choice-row'
 import { Tag } from '@/components/ui/tag'
 
-import { describeAllergens } from './describe-allergens'
+import { describeAllergens } from '@/lib/text/describe-allergens'
 
 function OptionPrice({ option }: { option: ModifierOption }) {
   const { t } = useTranslation()

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui/notice'
 import { useIsOnline } from '@/hooks/use-is-online'
-import { useCurrentLocation } from '@/hooks/use-locations'
-import { describeReopening } from '@/lib/describe-hours'
+import { useCurrentLocation } from '@/hooks/catalog/use-locations'
+import { describeReopening } from '@/lib/text/describe-hours'
 
 /** Hidden offline, where the cached opening state can be days old. */
 export function ClosedNotice() {

@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/icon'
 import { Notice } from '@/components/ui/notice'
 import { PillButton } from '@/components/ui/pill-button'
 import { MODE_ICONS } from '@/constants/mode-icons'
-import { useFulfilmentForm } from '@/hooks/use-fulfilment-form'
+import { useFulfilmentForm } from '@/hooks/bag/use-fulfilment-form'
 
 import { LocationRow } from './location-row'
 import { UnavailableLinesNotice } from './unavailable-lines-notice'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { TextButton } from '@/components/ui/text-button'
-import { useCurrentLocation } from '@/hooks/use-locations'
+import { useCurrentLocation } from '@/hooks/catalog/use-locations'
 import { useBagStore } from '@/stores/bag.store'
 
 import { UnavailableLinesNotice } from './unavailable-lines-notice'

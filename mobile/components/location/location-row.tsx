@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text'
 import { ChoiceRow } from '@/components/ui/choice-row'
 import { Tag } from '@/components/ui/tag'
 import { useIsOnline } from '@/hooks/use-is-online'
-import { describeDayHours } from '@/lib/describe-hours'
+import { describeDayHours } from '@/lib/text/describe-hours'
 
 const STATUS_VARIANTS = {
   open: 'success',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { ModalSheet } from '@/components/ui/modal-sheet'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
-import { useLocations } from '@/hooks/use-locations'
+import { useLocations } from '@/hooks/catalog/use-locations'
 
 import { FulfilmentForm } from './fulfilment-form'
 

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { Tappable } from '@/components/ui/tappable'
 import { ValueRow } from '@/components/ui/value-row'
-import { describeDayHours, formatWeekday } from '@/lib/describe-hours'
+import { describeDayHours, formatWeekday } from '@/lib/text/describe-hours'
 
 const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0]
 

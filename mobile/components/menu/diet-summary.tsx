@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { TextButton } from '@/components/ui/text-button'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 interface Props {
   diets: Diet[]

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 
 import { StateMessage } from '@/components/ui/state-message'
-import { useMenuSearch } from '@/hooks/use-menu-search'
+import { useMenuSearch } from '@/hooks/menu/use-menu-search'
 import { useBagStore } from '@/stores/bag.store'
 
 import { DietFilterButton } from './diet-filter-button'

@@ -10,8 +10,8 @@ import { memo, useEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import { SectionHead } from '@/components/ui/section-head'
-import { useCategoryScroll } from '@/hooks/use-category-scroll'
-import { useMenuListProps } from '@/hooks/use-menu-list-props'
+import { useCategoryScroll } from '@/hooks/menu/use-category-scroll'
+import { useMenuListProps } from '@/hooks/menu/use-menu-list-props'
 
 import { CategoryTabs } from './category-tabs'
 import { MenuEntryRow } from './menu-entry-row'

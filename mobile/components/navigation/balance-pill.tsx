@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { Tappable } from '@/components/ui/tappable'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import { useMember } from '@/hooks/use-member'
+import { useMember } from '@/hooks/member/use-member'
 import { useOpenTab } from '@/hooks/use-open-tab'
 import { useIsSignedIn } from '@/stores/session.store'
 

@@ -3,7 +3,7 @@ import { formatCents } from '@second-steep/domain/money'
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
-import { describeLineChoices } from '@/lib/describe-order'
+import { describeLineChoices } from '@/lib/text/describe-order'
 
 interface Props {
   line: Pick<OrderLine, 'options' | 'request' | 'isReward'>

@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { Tag } from '@/components/ui/tag'
-import { describeLineName } from '@/lib/describe-order'
+import { describeLineName } from '@/lib/text/describe-order'
 
 import { LineChoices } from './line-choices'
 

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { Notice } from '@/components/ui/notice'
-import { type useAccountDeletion, useSignOut } from '@/hooks/use-account-exit'
-import { useMember } from '@/hooks/use-member'
+import {
+  type useAccountDeletion,
+  useSignOut,
+} from '@/hooks/auth/use-account-exit'
+import { useMember } from '@/hooks/member/use-member'
 
 import { IconRowButton } from './icon-row'
 import { RowGroup } from './row-group'

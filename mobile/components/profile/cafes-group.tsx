@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { FieldError } from '@/components/ui/field-error'
-import { useCafe } from '@/hooks/use-catalog'
-import { useLocations } from '@/hooks/use-locations'
+import { useCafe } from '@/hooks/catalog/use-catalog'
+import { useLocations } from '@/hooks/catalog/use-locations'
 import { usePhoneFormatter } from '@/hooks/use-phone-formatter'
 import { useOpenUrl } from '@/hooks/use-system-actions'
 

@@ -9,7 +9,7 @@ import { toApiProblem } from '@/api/problem'
 import { DiscardGuard } from '@/components/navigation/discard-guard'
 import { ControlledField } from '@/components/ui/controlled-field'
 import { PillButton } from '@/components/ui/pill-button'
-import { useUpdateMember } from '@/hooks/use-member'
+import { useUpdateMember } from '@/hooks/member/use-member'
 
 const nameFormSchema = z.object({ name: memberNameSchema })
 

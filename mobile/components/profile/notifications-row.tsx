@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/icon-tile'
 import { Notice } from '@/components/ui/notice'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { TextButton } from '@/components/ui/text-button'
-import { useUpdateMember } from '@/hooks/use-member'
-import { usePushPermission } from '@/hooks/use-push-permission'
+import { useUpdateMember } from '@/hooks/member/use-member'
+import { usePushPermission } from '@/hooks/sync/use-push-permission'
 import { useServices } from '@/providers/services-context'
 
 export function NotificationsRow({ member }: { member: User }) {

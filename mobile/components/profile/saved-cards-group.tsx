@@ -7,8 +7,11 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { RoundButton } from '@/components/ui/round-button'
 import { SkeletonBlock } from '@/components/ui/skeleton'
 import { TextButton } from '@/components/ui/text-button'
-import { useSavedCardDeletion, useSavedCards } from '@/hooks/use-saved-cards'
-import { describeCard, formatCardExpiry } from '@/lib/describe-card'
+import {
+  useSavedCardDeletion,
+  useSavedCards,
+} from '@/hooks/member/use-saved-cards'
+import { describeCard, formatCardExpiry } from '@/lib/text/describe-card'
 
 import { IconRow } from './icon-row'
 import { RowGroup } from './row-group'

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { OrderLineRow } from '@/components/order/order-line-row'
 import { DelayedSpinner } from '@/components/ui/spinner'
 import { TextButton } from '@/components/ui/text-button'
-import { useReorder } from '@/hooks/use-reorder'
+import { useReorder } from '@/hooks/order/use-reorder'
 
 export function ReceiptLine({
   order,

@@ -4,7 +4,11 @@ import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
-import { formatClockTime, formatDay, formatDayAndTime } from '@/lib/format-time'
+import {
+  formatClockTime,
+  formatDay,
+  formatDayAndTime,
+} from '@/lib/text/format-time'
 
 function listSteps(order: Order) {
   const steps = [

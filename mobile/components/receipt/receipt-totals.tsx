@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
-import { listPaymentRows, listTotalRows } from '@/lib/describe-receipt'
+import { listPaymentRows, listTotalRows } from '@/lib/text/describe-receipt'
 
 export function ReceiptTotals({ order }: { order: Order }) {
   return (

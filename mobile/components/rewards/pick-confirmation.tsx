@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text'
 import { PillButton } from '@/components/ui/pill-button'
 import { TextButton } from '@/components/ui/text-button'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import type { RewardPick } from '@/hooks/use-reward-pick'
+import type { RewardPick } from '@/hooks/rewards/use-reward-pick'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 
 import { PickPicture } from './pick-picture'

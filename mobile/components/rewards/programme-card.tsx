@@ -7,12 +7,12 @@ import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { PillButton } from '@/components/ui/pill-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useMember } from '@/hooks/use-member'
-import { useNextReward } from '@/hooks/use-reward-offers'
+import { useMember } from '@/hooks/member/use-member'
+import { useNextReward } from '@/hooks/rewards/use-reward-offers'
 import { useIsSignedIn } from '@/stores/session.store'
 
 import { CoinBalance } from './coin-balance'
-import { SectionFallback } from './section-fallback'
+import { SectionFallback } from '@/components/ui/section-fallback'
 import { TierLadder } from './tier-ladder'
 
 function GuestCard() {

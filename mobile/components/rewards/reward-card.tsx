@@ -11,9 +11,12 @@ import { ItemPicture } from '@/components/ui/item-picture'
 import { ProgressTrack } from '@/components/ui/progress-track'
 import { Tappable } from '@/components/ui/tappable'
 import { useIsCompact } from '@/hooks/use-is-compact'
-import { useRewardChoices, useRewardOffer } from '@/hooks/use-reward-offers'
-import { joinDetails } from '@/lib/describe-order'
-import { describeRewardBlocker } from '@/lib/describe-reward-blocker'
+import {
+  useRewardChoices,
+  useRewardOffer,
+} from '@/hooks/rewards/use-reward-offers'
+import { joinDetails } from '@/lib/text/describe-order'
+import { describeRewardBlocker } from '@/lib/text/describe-reward-blocker'
 import { useIsSignedIn } from '@/stores/session.store'
 
 import { RewardChooserSheet } from './reward-chooser-sheet'

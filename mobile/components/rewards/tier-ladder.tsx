@@ -14,7 +14,7 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { ProgressTrack } from '@/components/ui/progress-track'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 import { TierEmblem } from './tier-emblem'
 

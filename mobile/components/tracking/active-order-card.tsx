@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Icon } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/spinner'
-import { useOpenOrder } from '@/hooks/use-open-order'
-import { type OrderPhase, useOrderPhase } from '@/hooks/use-order-progress'
-import { describeFulfilment, joinDetails } from '@/lib/describe-order'
+import { useOpenOrder } from '@/hooks/order/use-open-order'
+import {
+  type OrderPhase,
+  useOrderPhase,
+} from '@/hooks/order/use-order-progress'
+import { describeFulfilment, joinDetails } from '@/lib/text/describe-order'
 
 import { CountdownText } from './countdown-text'
 import { StatusCard } from './status-card'

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { TextButton } from '@/components/ui/text-button'
 import { ValueRow } from '@/components/ui/value-row'
-import { useCancelOrder } from '@/hooks/use-cancel-order'
+import { useCancelOrder } from '@/hooks/order/use-cancel-order'
 
 /** An open sheet outlives the button, so that it can show a late refusal. */
 export function CancelOrderAction({ order }: { order: Order }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText, type AppTextProps } from '@/components/ui/app-text'
-import { useRemainingSeconds } from '@/hooks/use-order-progress'
+import { useRemainingSeconds } from '@/hooks/order/use-order-progress'
 
 // The typeface has no tabular figures, so each character gets a fixed cell.
 const DIGIT_WIDTH_EM = 0.72

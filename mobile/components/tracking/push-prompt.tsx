@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/app-text'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
-import { useMember } from '@/hooks/use-member'
-import { usePushPermission } from '@/hooks/use-push-permission'
+import { useMember } from '@/hooks/member/use-member'
+import { usePushPermission } from '@/hooks/sync/use-push-permission'
 
 /** Explains the system's permission prompt, until the user has answered it. */
 export function PushPrompt() {

@@ -10,8 +10,8 @@ import { ItemPicture } from '@/components/ui/item-picture'
 import {
   type OrderPhase,
   useRemainingSeconds,
-} from '@/hooks/use-order-progress'
-import { formatClockTime } from '@/lib/format-time'
+} from '@/hooks/order/use-order-progress'
+import { formatClockTime } from '@/lib/text/format-time'
 
 import { CountdownText } from './countdown-text'
 import { ProgressRing } from './progress-ring'

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
-import { useRemainingSeconds } from '@/hooks/use-order-progress'
+import { useRemainingSeconds } from '@/hooks/order/use-order-progress'
 
 const STEPS = ['paid', 'preparing', 'ready'] as const
 

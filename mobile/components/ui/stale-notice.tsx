@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useIsOnline } from '@/hooks/use-is-online'
-import { formatDayAndTime } from '@/lib/format-time'
+import { formatDayAndTime } from '@/lib/text/format-time'
 
 import { Notice } from './notice'
 

@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next'
 
 import { useBagStore } from '@/stores/bag.store'
 
-import { useCurrentMenu, useRewards } from './use-catalog'
-import { useMember } from './use-member'
-import { useUsuals } from './use-member-orders'
+import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
+import { useMember } from '@/hooks/member/use-member'
+import { useUsuals } from '@/hooks/order/use-member-orders'
 
 /** Null for a guest. The line `ignoredLineId` counts as not in the bag. */
 export function useRewardOffer(reward: Reward, ignoredLineId?: string) {

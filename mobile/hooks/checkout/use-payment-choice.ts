@@ -9,7 +9,7 @@ import { queryKeys } from '@/api/query-keys'
 import { useServices } from '@/providers/services-context'
 import { useCheckoutStore } from '@/stores/checkout.store'
 
-import { useSavedCards } from './use-saved-cards'
+import { useSavedCards } from '@/hooks/member/use-saved-cards'
 
 export function usePaymentChoice() {
   const { cardEntry } = useServices()

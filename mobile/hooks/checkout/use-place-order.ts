@@ -12,7 +12,7 @@ import { useServices } from '@/providers/services-context'
 import type { CardEntry } from '@/services/card-entry'
 import { type CheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
 
-import { useUpdateMember } from './use-member'
+import { useUpdateMember } from '@/hooks/member/use-member'
 
 interface Purchase {
   request: Omit<OrderRequest, 'payment'>

@@ -11,8 +11,8 @@ import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import * as z from 'zod'
 
-import { type BagReview, useBagReview } from './use-bag-review'
-import { useCafe } from './use-catalog'
+import { type BagReview, useBagReview } from '@/hooks/bag/use-bag-review'
+import { useCafe } from '@/hooks/catalog/use-catalog'
 import { usePaymentChoice } from './use-payment-choice'
 import { usePlaceOrder } from './use-place-order'
 

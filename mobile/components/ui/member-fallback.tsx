@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react'
 
-import { LoadFailure } from '@/components/ui/load-failure'
-import { SignInPrompt } from '@/components/ui/sign-in-prompt'
-import { SkeletonGroup } from '@/components/ui/skeleton'
-import { SkeletonPanel } from '@/components/ui/skeleton-panel'
+import { LoadFailure } from './load-failure'
+import { SignInPrompt } from './sign-in-prompt'
+import { SkeletonGroup } from './skeleton'
+import { SkeletonPanel } from './skeleton-panel'
 import { useIsSignedIn } from '@/stores/session.store'
 
 interface Props extends ComponentProps<typeof SignInPrompt> {

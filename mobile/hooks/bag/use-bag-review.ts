@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next'
 
 import { useBagStore } from '@/stores/bag.store'
 
-import { useCurrentMenu, useRewards } from './use-catalog'
-import { useIsOnline } from './use-is-online'
-import { useCurrentLocation } from './use-locations'
-import { useMember } from './use-member'
+import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { useCurrentLocation } from '@/hooks/catalog/use-locations'
+import { useMember } from '@/hooks/member/use-member'
 
 /** Null until everything that the bag's lines depend on has loaded. */
 function useReviewContext(hasRewardLines: boolean): ReviewContext | null {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
 
-import { useIsLive } from './use-live-updates'
-import { useMember } from './use-member'
-import { usePushPermission } from './use-push-permission'
+import { useIsLive } from '@/hooks/sync/use-live-updates'
+import { useMember } from '@/hooks/member/use-member'
+import { usePushPermission } from '@/hooks/sync/use-push-permission'
 
 const POLL_INTERVAL_MS = 30_000
 

@@ -2,7 +2,7 @@ import type { Order } from '@second-steep/domain/contracts/order'
 import { getRemainingSeconds } from '@second-steep/domain/countdown'
 import type { OrderStatus } from '@second-steep/domain/order-status'
 
-import { useClockValue } from './use-clock-value'
+import { useClockValue } from '@/hooks/use-clock-value'
 
 export type OrderPhase = OrderStatus | 'almostReady'
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { playSuccessHaptic, showConfirmationToast } from '@/lib/feedback'
 import { useCheckoutStore } from '@/stores/checkout.store'
 
-import { useOpenTab } from './use-open-tab'
+import { useOpenTab } from '@/hooks/use-open-tab'
 
 /** Replaces Checkout with tracking when a payment succeeds, even a late one. */
 export function usePlacedOrderRedirect() {

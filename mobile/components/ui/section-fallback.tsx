@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { toApiProblem } from '@/api/problem'
-import { Notice } from '@/components/ui/notice'
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
-import { TextButton } from '@/components/ui/text-button'
+import { Notice } from './notice'
+import { SkeletonBlock, SkeletonGroup } from './skeleton'
+import { TextButton } from './text-button'
 
 interface Props {
   query: { error: unknown; refetch(): unknown }

@@ -7,8 +7,8 @@ import {
   type RewardAvailability,
 } from '@second-steep/domain/rewards'
 
-import { useRewards } from './use-catalog'
-import { useMember } from './use-member'
+import { useRewards } from '@/hooks/catalog/use-catalog'
+import { useMember } from '@/hooks/member/use-member'
 
 export type RewardOffer =
   | { reward: null; status: 'ineligible' }

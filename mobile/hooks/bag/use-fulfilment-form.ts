@@ -12,8 +12,8 @@ import { useForm, useWatch } from 'react-hook-form'
 
 import { useBagStore } from '@/stores/bag.store'
 
-import { getMenuIndex, getMenuQuery } from './use-catalog'
-import { useCurrentLocation } from './use-locations'
+import { getMenuIndex, getMenuQuery } from '@/hooks/catalog/use-catalog'
+import { useCurrentLocation } from '@/hooks/catalog/use-locations'
 
 function resolveMode(location: CafeLocation | undefined, mode: Mode): Mode {
   return location?.modes.includes(mode) ? mode : (location?.modes[0] ?? mode)

@@ -7,7 +7,7 @@ import { queryKeys } from '@/api/query-keys'
 import { settlePayment } from '@/lib/settle-payment'
 import { clearCheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
 
-import { useMember } from './use-member'
+import { useMember } from '@/hooks/member/use-member'
 
 const LOOKUP_INTERVAL_MS = 3000
 

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native'
 import { queryKeys } from '@/api/query-keys'
 import { GUTTER } from '@/constants/layout'
 
-import { usePullToRefresh } from './use-pull-to-refresh'
-import { useScreenInsets } from './use-screen-insets'
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
+import { useScreenInsets } from '@/hooks/use-screen-insets'
 
 /** The FlashList props that the menu and its search results share. */
 export function useMenuListProps() {

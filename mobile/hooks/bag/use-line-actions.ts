@@ -7,7 +7,7 @@ import { useState } from 'react'
 import { playTapHaptic } from '@/lib/feedback'
 import { useBagStore } from '@/stores/bag.store'
 
-import { useCurrentMenu } from './use-catalog'
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 
 interface Removal {
   line: BagLine

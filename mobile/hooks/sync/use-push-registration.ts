@@ -7,7 +7,7 @@ import { useServices } from '@/providers/services-context'
 import type { PushChannel } from '@/services/push-channel'
 import { useSessionStore } from '@/stores/session.store'
 
-import { useIsOnline } from './use-is-online'
+import { useIsOnline } from '@/hooks/use-is-online'
 import { usePushPermission } from './use-push-permission'
 
 const MAX_RETRIES = 3

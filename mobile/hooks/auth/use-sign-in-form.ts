@@ -6,7 +6,7 @@ import * as z from 'zod'
 
 import { usePreferencesStore } from '@/stores/preferences.store'
 
-import { useCafe } from './use-catalog'
+import { useCafe } from '@/hooks/catalog/use-catalog'
 
 export function useSignInForm() {
   const country = useCafe().data?.country
