@@ -91,11 +91,11 @@ export async function updateLocation(
       .executeTakeFirst(),
     'location',
   )
-  if (columns.name) await assertNameIsFree(transaction, columns.name, id)
   // Pausing keeps the version, so it does not make an open form stale.
   if (hasSettingsChange(update)) {
     await incrementVersion(transaction, 'locations', id, version)
   }
+  if (columns.name) await assertNameIsFree(transaction, columns.name, id)
   const { name, taxRate } = await transaction
     .updateTable('locations')
     .set({ ...columns, hours: JSON.stringify(hours ?? previous.hours) })

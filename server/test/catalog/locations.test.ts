@@ -90,6 +90,7 @@ describe('editing a location', () => {
     await patchLocation(owner, location, { taxRate: '0.08875' })
     expect(await findLocation(location)).toMatchObject({
       ...LOCATION,
+      name: location.name,
       taxRate: '0.08875',
     })
   })
@@ -98,7 +99,7 @@ describe('editing a location', () => {
     const location = await createLocation()
     await patchLocation(owner, location, { taxRate: '0.07' })
     expect(await server.listAuditSummaries(location)).toContain(
-      'Changed the tax rate of Alder Street from 8.25% to 7%',
+      `Changed the tax rate of ${location.name} from 8.25% to 7%`,
     )
   })
 
