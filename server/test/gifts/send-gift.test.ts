@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { beforeEach, describe, expect, it } from 'vitest'
 
 import {
   countOutcomes,
@@ -164,6 +164,8 @@ describe('the idempotency key', () => {
 })
 
 describe('the daily limit', () => {
+  beforeEach(() => server.clock.setTime('2027-03-10T12:00:00-05:00'))
+
   it('allows 5 of 8 concurrent gifts', async () => {
     const responses = await sendSmallGifts(8, await createSender())
 

@@ -58,7 +58,7 @@ describe('paging', () => {
     const orders = await placeOrders(member, 45)
     await server.database
       .updateTable('orders')
-      .set({ createdAt: new Date('2026-01-01') })
+      .set({ createdAt: new Date('2020-01-01') })
       .where('userId', '=', member.id)
       .execute()
 

@@ -152,6 +152,24 @@ describe('cancellation', () => {
     expect((await member.post(`/orders/${order.id}/cancel`)).status).toBe(404)
   })
 
+  test('a decline, then a payment cancelled twice, never add coins', async () => {
+    const redeemer = await server.createMember({ coinBalance: 120 })
+    const lines = [freeLatte, paidCookie]
+    const payment = createCardPayment('decline')
+    await expect(cafe.placeOrder(redeemer, lines, { payment })).rejects.toThrow(
+      '402',
+    )
+    expect(await fetchBalance(redeemer)).toBe(120)
+
+    const order = await cafe.placeOrder(redeemer, lines)
+    await redeemer.post(`/orders/${order.id}/cancel`)
+    expect(await fetchBalance(redeemer)).toBe(120)
+
+    await sendAction(barista, order, 'cancel', { reason: 'Out of milk' })
+    await server.runDueWork()
+    expect(await fetchBalance(redeemer)).toBe(120)
+  })
+
   test('simultaneous cancellations return money and coins once', async () => {
     const redeemer = await server.createMember({ coinBalance: 120 })
     const order = await cafe.placeOrder(redeemer, [freeLatte, paidCookie])
@@ -167,7 +185,7 @@ describe('cancellation', () => {
   })
 })
 
-describe('time-outs', () => {
+describe('timeouts', () => {
   test('an order is still waiting after 59 minutes', async () => {
     const order = await cafe.placeOrder(member)
 

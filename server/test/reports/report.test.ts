@@ -21,6 +21,8 @@ let member
 
 // Each test has a day of its own.
 beforeEach(async () => {
+  // The opening balance counts as issued, so it is dated outside every report.
+  server.clock.setTime('2026-01-01T12:00Z')
   member = await server.createMember({ coinBalance: 300 })
   today = `2027-01-${dayOfMonth++}`
   server.clock.setTime(new Date(`${today}T12:00:00-05:00`))
