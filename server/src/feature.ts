@@ -2,7 +2,7 @@ import type { ServerContext } from './context'
 import type { App } from './http/app'
 
 /** Does everything of one kind that is due by `context.clock`. */
-export type SweepStep = (context: ServerContext) => Promise<void>
+type SweepStep = (context: ServerContext) => Promise<void>
 
 export interface Feature {
   routes: ((app: App, context: ServerContext) => void | Promise<void>)[]

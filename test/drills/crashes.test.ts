@@ -5,6 +5,7 @@ import { expect, test, vi } from 'vitest'
 
 import { executeAdminStatement } from '../../dev/server/local-database'
 import { createDeployment } from '../support/release/deployment'
+import { createLine } from '../support/test-cafe'
 import { startCheckoutLoad } from './support/checkout-load'
 import {
   countValues,
@@ -87,7 +88,10 @@ test('SIGKILL during checkouts loses no money, coin or notification', async () =
 test('lost database connections answer 503, and everything recovers without a restart', async () => {
   const deployment = await createDeploymentWithLatency()
   const server = await deployment.startServer()
-  const member = await server.createMember({ pushToken: 'device' })
+  const member = await server.createMember({
+    pushToken: 'device',
+    coinBalance: 100,
+  })
   const phone = await member.connectLive()
   const load = await startCheckoutLoad(() => server)
 
@@ -101,7 +105,9 @@ test('lost database connections answer 503, and everything recovers without a re
     new Set([503]),
   )
 
-  const order = await load.cafe.markReady(await load.cafe.placeOrder(member))
+  const { items, rewards, placeOrder, markReady } = load.cafe
+  const freeLatte = createLine(items.latte, { reward: rewards.drink })
+  const order = await markReady(await placeOrder(member, [freeLatte]))
   await expect
     .poll(() => phone.messages)
     .toContainEqual({ type: 'order', orderId: order.id })
