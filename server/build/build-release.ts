@@ -3,6 +3,7 @@ import { join } from 'node:path'
 
 import { build } from 'esbuild'
 
+import rootPackage from '../../package.json'
 import serverPackage from '../package.json'
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '..')
@@ -12,16 +13,21 @@ const SERVER_DIRECTORY = join(import.meta.dirname, '..')
 const { '@second-steep/domain': _bundled, ...dependencies } =
   serverPackage.dependencies
 
+// Under the default heap limit, V8 lets garbage reach several times the live heap.
+export const NODE_FLAGS = ['--enable-source-maps', '--max-old-space-size=512']
+
 const RELEASE_PACKAGE = {
   name: 'second-steep-server',
   version: serverPackage.version,
   private: true,
   type: 'module',
   scripts: {
-    start: 'exec node --enable-source-maps main.js',
+    start: `exec node ${NODE_FLAGS.join(' ')} main.js`,
     'create-owner': 'node create-owner.js',
   },
+  engines: rootPackage.engines,
   dependencies,
+  overrides: rootPackage.overrides,
 }
 
 /** Writes a directory that runs anywhere after `npm install`. */

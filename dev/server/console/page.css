@@ -69,6 +69,7 @@ label {
 }
 input,
 button {
+  margin: 0;
   accent-color: var(--accent);
   font: inherit;
 }
