@@ -3,7 +3,6 @@ import type {
   StaffModifierGroup,
 } from '@second-steep/domain/contracts/staff/catalog'
 import { type Expression, sql } from 'kysely'
-import { jsonArrayFrom } from 'kysely/helpers/postgres'
 
 import type { Transaction } from '../database/database'
 import { describePicture } from './pictures'
@@ -14,8 +13,12 @@ function collectIds(subquery: Expression<unknown>) {
   return sql<string[]>`array${subquery}`
 }
 
-async function loadItems(transaction: Transaction): Promise<StaffItem[]> {
-  const rows = await transaction
+/** Loads every item, or only the one with `itemId`. */
+export async function loadItems(
+  transaction: Transaction,
+  itemId?: string,
+): Promise<StaffItem[]> {
+  let query = transaction
     .selectFrom('menuItems')
     .innerJoin('categories', 'categories.id', 'menuItems.categoryId')
     .leftJoin('pictures', 'pictures.id', 'menuItems.pictureId')
@@ -43,8 +46,9 @@ async function loadItems(transaction: Transaction): Promise<StaffItem[]> {
     })
     .orderBy('categories.position')
     .orderBy('menuItems.position')
-    .execute()
+  if (itemId) query = query.where('menuItems.id', '=', itemId)
 
+  const rows = await query.execute()
   return rows.map(({ position, color, ...item }) => ({
     ...item,
     ...(item.pictureId && color
@@ -54,50 +58,66 @@ async function loadItems(transaction: Transaction): Promise<StaffItem[]> {
   }))
 }
 
-function loadModifierGroups(
+export async function loadModifierGroups(
   transaction: Transaction,
 ): Promise<StaffModifierGroup[]> {
-  return transaction
+  const groups = await transaction
     .selectFrom('modifierGroups')
     .select(['id', 'name', 'required', 'maxSelect', 'isArchived', 'version'])
-    .select((eb) => {
-      const options = eb
-        .selectFrom('modifierOptions')
-        .select(['id', 'name', 'priceDeltaCents', 'allergens'])
-        .select(({ selectFrom }) =>
-          collectIds(
-            selectFrom('soldOutOptions')
-              .select('locationId')
-              .whereRef('optionId', '=', 'modifierOptions.id'),
-          ).as('soldOutLocationIds'),
-        )
-        .whereRef('groupId', '=', 'modifierGroups.id')
-        .orderBy('modifierOptions.position')
-      return jsonArrayFrom(options).as('options')
-    })
     .orderBy('position')
+    .execute()
+  const options = await transaction
+    .selectFrom('modifierOptions')
+    .select(['groupId', 'id', 'name', 'priceDeltaCents', 'allergens'])
+    .select(({ selectFrom }) =>
+      collectIds(
+        selectFrom('soldOutOptions')
+          .select('locationId')
+          .whereRef('optionId', '=', 'modifierOptions.id'),
+      ).as('soldOutLocationIds'),
+    )
+    .orderBy('position')
+    .execute()
+
+  return groups.map((group) => ({
+    ...group,
+    options: options
+      .filter(({ groupId }) => groupId === group.id)
+      .map(({ groupId, ...option }) => option),
+  }))
+}
+
+export function loadLocations(transaction: Transaction) {
+  return transaction
+    .selectFrom('locations')
+    .selectAll()
+    .orderBy('position')
+    .execute()
+}
+
+export function loadCategories(transaction: Transaction) {
+  return transaction
+    .selectFrom('categories')
+    .select(['id', 'name', 'isArchived', 'version'])
+    .orderBy('position')
+    .execute()
+}
+
+export function loadRewards(transaction: Transaction) {
+  return transaction
+    .selectFrom('rewards')
+    .selectAll()
+    .orderBy('rewardClass')
     .execute()
 }
 
 export async function loadCatalog(transaction: Transaction) {
   return {
-    locations: await transaction
-      .selectFrom('locations')
-      .selectAll()
-      .orderBy('position')
-      .execute(),
-    categories: await transaction
-      .selectFrom('categories')
-      .select(['id', 'name', 'isArchived', 'version'])
-      .orderBy('position')
-      .execute(),
+    locations: await loadLocations(transaction),
+    categories: await loadCategories(transaction),
     items: await loadItems(transaction),
     modifierGroups: await loadModifierGroups(transaction),
-    rewards: await transaction
-      .selectFrom('rewards')
-      .selectAll()
-      .orderBy('rewardClass')
-      .execute(),
+    rewards: await loadRewards(transaction),
   }
 }
 

@@ -7,18 +7,23 @@ import {
 import * as z from 'zod'
 
 import type { ServerContext } from '../context'
+import type { Transaction } from '../database/database'
 import type { App } from '../http/app'
 import { getStaff } from '../http/guards'
 import { Refusal } from '../http/refusal'
 import { editCatalog } from './edit-catalog'
+import { loadLocations } from './load-catalog'
 import { createLocation, hasSettingsChange, updateLocation } from './locations'
 import { getRecordById } from './records'
-import { listLocations } from './snapshot'
+import { listLocations, toStaffLocation } from './snapshot'
 
 export function registerLocationRoutes(app: App, context: ServerContext): void {
   const { catalog, clock, settings } = context
-  const loadLocations = async () =>
-    listLocations(await catalog.getSnapshot(), clock.now())
+
+  async function loadLocation(transaction: Transaction, id: string) {
+    const row = getRecordById(await loadLocations(transaction), id)
+    return toStaffLocation(row, clock.now())
+  }
 
   app.get(
     '/staff/locations',
@@ -28,7 +33,7 @@ export function registerLocationRoutes(app: App, context: ServerContext): void {
         response: { 200: z.array(staffLocationSchema) },
       },
     },
-    loadLocations,
+    async () => listLocations(await catalog.getSnapshot(), clock.now()),
   )
 
   app.post(
@@ -41,10 +46,11 @@ export function registerLocationRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      const id = await editCatalog(context, request, (editor) =>
-        createLocation(editor, request.body),
-      )
-      return reply.status(201).send(getRecordById(await loadLocations(), id))
+      const location = await editCatalog(context, request, async (editor) => {
+        const id = await createLocation(editor, request.body)
+        return loadLocation(editor.transaction, id)
+      })
+      return reply.status(201).send(location)
     },
   )
 
@@ -67,10 +73,10 @@ export function registerLocationRoutes(app: App, context: ServerContext): void {
           "Only an owner can change a location's settings.",
         )
       }
-      await editCatalog(context, request, (editor) =>
-        updateLocation(editor, params.id, body),
-      )
-      return getRecordById(await loadLocations(), params.id)
+      return editCatalog(context, request, async (editor) => {
+        await updateLocation(editor, params.id, body)
+        return loadLocation(editor.transaction, params.id)
+      })
     },
   )
 }

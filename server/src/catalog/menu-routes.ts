@@ -19,13 +19,15 @@ import type { App } from '../http/app'
 import { createCategory, renameCategory } from './categories'
 import { editCatalog } from './edit-catalog'
 import { createItem, updateItem } from './items'
+import {
+  loadCategories,
+  loadItems,
+  loadModifierGroups,
+  loadRewards,
+} from './load-catalog'
 import { createModifierGroup, updateModifierGroup } from './modifier-groups'
 import { getRecordById } from './records'
 import { updateRewardCost } from './reward-costs'
-
-async function getStaffMenu({ catalog }: ServerContext) {
-  return (await catalog.getSnapshot()).staffMenu
-}
 
 function registerCategoryRoutes(app: App, context: ServerContext): void {
   app.post(
@@ -38,11 +40,15 @@ function registerCategoryRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      const id = await editCatalog(context, request, ({ transaction }) =>
-        createCategory(transaction, request.body.name),
+      const category = await editCatalog(
+        context,
+        request,
+        async ({ transaction }) => {
+          const id = await createCategory(transaction, request.body.name)
+          return getRecordById(await loadCategories(transaction), id)
+        },
       )
-      const { categories } = await getStaffMenu(context)
-      return reply.status(201).send(getRecordById(categories, id))
+      return reply.status(201).send(category)
     },
   )
 
@@ -56,13 +62,12 @@ function registerCategoryRoutes(app: App, context: ServerContext): void {
         response: { 200: staffCategorySchema },
       },
     },
-    async (request) => {
-      const { id } = request.params
-      await editCatalog(context, request, ({ transaction }) =>
-        renameCategory(transaction, id, request.body),
-      )
-      return getRecordById((await getStaffMenu(context)).categories, id)
-    },
+    (request) =>
+      editCatalog(context, request, async ({ transaction }) => {
+        const { id } = request.params
+        await renameCategory(transaction, id, request.body)
+        return getRecordById(await loadCategories(transaction), id)
+      }),
   )
 }
 
@@ -77,11 +82,11 @@ function registerItemRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      const id = await editCatalog(context, request, (editor) =>
-        createItem(editor, request.body),
-      )
-      const { items } = await getStaffMenu(context)
-      return reply.status(201).send(getRecordById(items, id))
+      const item = await editCatalog(context, request, async (editor) => {
+        const id = await createItem(editor, request.body)
+        return getRecordById(await loadItems(editor.transaction, id), id)
+      })
+      return reply.status(201).send(item)
     },
   )
 
@@ -95,13 +100,12 @@ function registerItemRoutes(app: App, context: ServerContext): void {
         response: { 200: staffItemSchema },
       },
     },
-    async (request) => {
-      const { id } = request.params
-      await editCatalog(context, request, (editor) =>
-        updateItem(editor, id, request.body),
-      )
-      return getRecordById((await getStaffMenu(context)).items, id)
-    },
+    (request) =>
+      editCatalog(context, request, async (editor) => {
+        const { id } = request.params
+        await updateItem(editor, id, request.body)
+        return getRecordById(await loadItems(editor.transaction, id), id)
+      }),
   )
 }
 
@@ -116,11 +120,11 @@ function registerModifierGroupRoutes(app: App, context: ServerContext): void {
       },
     },
     async (request, reply) => {
-      const id = await editCatalog(context, request, (editor) =>
-        createModifierGroup(editor, request.body),
-      )
-      const { modifierGroups } = await getStaffMenu(context)
-      return reply.status(201).send(getRecordById(modifierGroups, id))
+      const group = await editCatalog(context, request, async (editor) => {
+        const id = await createModifierGroup(editor, request.body)
+        return getRecordById(await loadModifierGroups(editor.transaction), id)
+      })
+      return reply.status(201).send(group)
     },
   )
 
@@ -134,13 +138,12 @@ function registerModifierGroupRoutes(app: App, context: ServerContext): void {
         response: { 200: staffModifierGroupSchema },
       },
     },
-    async (request) => {
-      const { id } = request.params
-      await editCatalog(context, request, (editor) =>
-        updateModifierGroup(editor, id, request.body),
-      )
-      return getRecordById((await getStaffMenu(context)).modifierGroups, id)
-    },
+    (request) =>
+      editCatalog(context, request, async (editor) => {
+        const { id } = request.params
+        await updateModifierGroup(editor, id, request.body)
+        return getRecordById(await loadModifierGroups(editor.transaction), id)
+      }),
   )
 }
 
@@ -154,7 +157,7 @@ export function registerMenuRoutes(app: App, context: ServerContext): void {
         response: { 200: staffMenuSchema },
       },
     },
-    () => getStaffMenu(context),
+    async () => (await context.catalog.getSnapshot()).staffMenu,
   )
 
   app.put(
@@ -167,13 +170,12 @@ export function registerMenuRoutes(app: App, context: ServerContext): void {
         response: { 200: staffRewardSchema },
       },
     },
-    async (request) => {
-      const { id } = request.params
-      await editCatalog(context, request, (editor) =>
-        updateRewardCost(editor, id, request.body),
-      )
-      return getRecordById((await getStaffMenu(context)).rewards, id)
-    },
+    (request) =>
+      editCatalog(context, request, async (editor) => {
+        const { id } = request.params
+        await updateRewardCost(editor, id, request.body)
+        return getRecordById(await loadRewards(editor.transaction), id)
+      }),
   )
 
   registerCategoryRoutes(app, context)

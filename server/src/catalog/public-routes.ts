@@ -1,3 +1,4 @@
+import { negotiate } from '@fastify/accept-negotiator'
 import { locationSchema } from '@second-steep/domain/contracts/location'
 import {
   menuQuerySchema,
@@ -15,14 +16,23 @@ import { listLocations, type LocationSnapshot } from './snapshot'
 /** Fastify sends a Buffer as it is, skipping the response schema. */
 function sendMenu(
   reply: FastifyReply,
-  { menuJson, menuEtag }: LocationSnapshot,
+  { menuJson, gzippedMenuJson, menuEtag }: LocationSnapshot,
 ) {
-  reply.header('etag', menuEtag).header('cache-control', 'no-cache')
-  // A substring match also covers a list of tags and a proxy's W/ prefix.
-  if (reply.request.headers['if-none-match']?.includes(menuEtag)) {
+  const { headers } = reply.request
+  // The tag is weak, because both encodings share it.
+  reply.headers({
+    etag: `W/${menuEtag}`,
+    'cache-control': 'no-cache',
+    vary: 'accept-encoding',
+  })
+  // A substring match also covers a list of tags.
+  if (headers['if-none-match']?.includes(menuEtag)) {
     return reply.status(304).send()
   }
-  return reply.type('application/json; charset=utf-8').send(menuJson)
+  reply.type('application/json; charset=utf-8')
+  return negotiate(headers['accept-encoding'] ?? '', ['gzip'])
+    ? reply.header('content-encoding', 'gzip').send(gzippedMenuJson)
+    : reply.send(menuJson)
 }
 
 export function registerPublicCatalogRoutes(

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto'
+import { gzipSync } from 'node:zlib'
 
 import type { Reward } from '@second-steep/domain/contracts/reward'
 import type {
@@ -18,6 +19,7 @@ export interface LocationSnapshot {
   getLocation(now: Date): StaffLocation
   menuIndex: MenuIndex
   menuJson: Buffer
+  gzippedMenuJson: Buffer
   menuEtag: string
 }
 
@@ -28,16 +30,20 @@ export interface CatalogSnapshot {
   staffMenu: StaffMenu
 }
 
+export function toStaffLocation(
+  { position, ...row }: LocationRow,
+  now: Date,
+): StaffLocation {
+  return { ...row, ...getOpeningState(row, now) }
+}
+
 /** getOpeningState is slow, and its result is constant within a minute. */
-function createLocationGetter({ position, ...row }: LocationRow) {
+function createLocationGetter(row: LocationRow) {
   let cached: { epochMinute: number; location: StaffLocation } | undefined
   return (now: Date) => {
     const epochMinute = Math.floor(now.getTime() / MINUTE_MS)
     if (cached?.epochMinute !== epochMinute) {
-      cached = {
-        epochMinute,
-        location: { ...row, ...getOpeningState(row, now) },
-      }
+      cached = { epochMinute, location: toStaffLocation(row, now) }
     }
     return cached.location
   }
@@ -53,6 +59,7 @@ function buildLocationSnapshot(
     getLocation: createLocationGetter(row),
     menuIndex: buildMenuIndex(menu),
     menuJson,
+    gzippedMenuJson: gzipSync(menuJson),
     menuEtag: `"${hash('sha256', menuJson, 'base64url')}"`,
   }
 }

@@ -54,6 +54,7 @@ export function createPool(
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
+    // JSON columns are stored in camel case, so their keys need no mapping.
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   })
 }

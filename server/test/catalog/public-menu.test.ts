@@ -25,7 +25,7 @@ test("another location's item is listed only by its id", async () => {
 
 test.each([
   ['as sent', (etag) => etag],
-  ['weakened by a proxy', (etag) => `W/${etag}`],
+  ['without its W/ prefix', (etag) => etag.replace('W/', '')],
   ['in a list', (etag) => `"other", ${etag}`],
 ])('a matching ETag %s is answered with 304', async (_form, formatHeader) => {
   const { etag } = (await guest.get(menuPath)).headers
@@ -46,6 +46,22 @@ test('an edit makes the previous ETag stop matching', async () => {
     200,
   )
 })
+
+test.each([
+  ['gzip, deflate, br', 'gzip'],
+  ['identity', undefined],
+  ['gzip;q=0', undefined],
+])(
+  'Accept-Encoding "%s" gets the encoding %s',
+  async (header, expectedEncoding) => {
+    const { headers, body } = await guest.get(menuPath, {
+      'accept-encoding': header,
+    })
+    expect(headers['content-encoding']).toBe(expectedEncoding)
+    expect(headers.vary).toBe('accept-encoding')
+    expect(body).toEqual(await fetchMenu())
+  },
+)
 
 test('a cache must revalidate the menu', async () => {
   expect((await guest.get(menuPath)).headers['cache-control']).toBe('no-cache')
