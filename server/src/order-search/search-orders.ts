@@ -6,11 +6,11 @@ import type {
 } from '@second-steep/domain/contracts/staff/order-search'
 import type { CountryCode } from '@second-steep/domain/phone'
 import { foldText } from '@second-steep/domain/text'
-import { sql } from 'kysely'
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely'
 
 import type { ServerContext } from '../context'
 import { parseMemberIdentifier } from '../counter/member-identifier'
-import type { Database } from '../database/database'
+import type { Database, Tables } from '../database/database'
 import { selectPage } from '../database/paging'
 import { isInDayRange } from '../reports/day-range'
 import {
@@ -21,24 +21,33 @@ import {
 
 const ORDER_NUMBER = /^(?:order)?[\s#]*(\d{1,6})$/
 
-function filterByText(
-  query: StaffOrderQuery,
+async function buildTextFilter(
+  database: Database,
   text: string,
   country: CountryCode,
-): StaffOrderQuery {
+): Promise<Expression<SqlBool>> {
+  const eb = expressionBuilder<Tables, 'orders' | 'users'>()
   const foldedText = foldText(text).trim()
   const orderNumber = ORDER_NUMBER.exec(foldedText)?.[1]
-  if (orderNumber) return query.where('number', '=', Number(orderNumber))
+  if (orderNumber) return eb('number', '=', Number(orderNumber))
 
   const identifier = parseMemberIdentifier(text, country)
-  if (identifier) return query.where((eb) => eb.or(identifier))
+  if (identifier) {
+    // With a constant id, PostgreSQL reads one page instead of sorting them all.
+    const members = await database
+      .selectFrom('users')
+      .select('id')
+      .where(eb.or(identifier))
+      .execute()
+    return eb.or(members.map(({ id }) => eb('orders.userId', '=', id)))
+  }
 
-  const wordMatches = foldedText
-    .split(/\s+/)
-    .map(
-      (word) => sql<boolean>`users.search_name like ${toContainsPattern(word)}`,
-    )
-  return query.where((eb) => eb.and(wordMatches))
+  const words = foldedText.split(/\s+/)
+  return eb.and(
+    words.map((word) =>
+      eb('users.searchName', 'like', toContainsPattern(word)),
+    ),
+  )
 }
 
 function toContainsPattern(word: string): string {
@@ -66,7 +75,7 @@ export async function searchOrders(
     '<>',
     'declined',
   )
-  if (text) query = filterByText(query, text, country)
+  if (text) query = query.where(await buildTextFilter(database, text, country))
   if (day)
     query = query.where(
       isInDayRange('orders.createdAt', { from: day, to: day, timeZone }),
