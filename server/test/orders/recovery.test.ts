@@ -107,6 +107,24 @@ test("recovery waits for the request's own attempt to time out", async () => {
   await checkout.finishCheckout()
 })
 
+test('an approved charge leaves nothing to recover', async () => {
+  const { countChargeCalls, finishCheckout } = await startSlowCheckout()
+  await finishCheckout()
+  const callCount = countChargeCalls()
+  await runDueWorkAfter(2 * MINUTE_MS)
+  expect(countChargeCalls()).toBe(callCount)
+})
+
+test('a late duplicate approval leaves an accepted order as it is', async () => {
+  const { order, finishCheckout } = await startSlowCheckout()
+  await runDueWorkAfter(2 * MINUTE_MS)
+  await barista.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 5 })
+  expect((await finishCheckout()).body).toMatchObject({
+    status: 'preparing',
+    refund: null,
+  })
+})
+
 test('the charge is still repeated after four minutes', async () => {
   const { member, order } = await placeTimedOutOrder()
   vi.spyOn(server.payments, 'charge').mockResolvedValueOnce(UNKNOWN)
