@@ -13,8 +13,12 @@ const SERVER_DIRECTORY = join(import.meta.dirname, '..')
 const { '@second-steep/domain': _bundled, ...dependencies } =
   serverPackage.dependencies
 
-// Under the default heap limit, V8 lets garbage reach several times the live heap.
-export const NODE_FLAGS = ['--enable-source-maps', '--max-old-space-size=512']
+// Under the default limits, V8 lets garbage reach several times the live heap.
+export const NODE_FLAGS = [
+  '--enable-source-maps',
+  '--max-old-space-size=512',
+  '--max-semi-space-size=8',
+]
 
 const RELEASE_PACKAGE = {
   name: 'second-steep-server',
