@@ -33,6 +33,8 @@ export function normalizeTypedValue(text: string): string {
 
 /** Folds case, diacritics and curly quotes, for comparison only. */
 export function foldText(text: string): string {
+  // Printable ASCII, which is most menu text, has only its case to fold.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase()
   return text
     .normalize('NFKD')
     .toLowerCase()
