@@ -26,8 +26,9 @@ function isTimeZoneName(timeZone: string): boolean {
   } catch {
     return false
   }
-  // Intl also accepts UTC offsets, which ignore daylight saving time.
-  return /^[a-z]/i.test(timeZone)
+  // Intl also accepts offsets and abbreviations. "EST" ignores daylight saving
+  // time, and Temporal throws for "PST".
+  return timeZone === 'UTC' || timeZone.includes('/')
 }
 
 export const timeZoneSchema = z

@@ -2,8 +2,8 @@ import multipart from '@fastify/multipart'
 import { idParamsSchema } from '@second-steep/domain/contracts/common'
 import {
   MAX_PICTURE_BYTES,
-  PICTURE_REQUIREMENTS,
   PICTURE_TOO_LARGE_MESSAGE,
+  PICTURE_UNREADABLE_MESSAGE,
   pictureSchema,
 } from '@second-steep/domain/contracts/staff/picture'
 import type { FastifyRequest } from 'fastify'
@@ -15,12 +15,17 @@ import { Refusal } from '../http/refusal'
 import { storePicture } from './pictures'
 import { requireRecord } from './records'
 
+/** The multipart parser reports a malformed body as an error without a status. */
+function throwUnreadableUpload(): never {
+  throw new Refusal('unsupportedPicture', PICTURE_UNREADABLE_MESSAGE)
+}
+
 async function readUpload(
-  request: Pick<FastifyRequest, 'isMultipart' | 'file'>,
+  request: Pick<FastifyRequest, 'file'>,
 ): Promise<Buffer> {
-  const upload = request.isMultipart() ? await request.file() : undefined
-  if (!upload) throw new Refusal('unsupportedPicture', PICTURE_REQUIREMENTS)
-  const file = await upload.toBuffer()
+  const upload = await request.file().catch(throwUnreadableUpload)
+  if (!upload) throwUnreadableUpload()
+  const file = await upload.toBuffer().catch(throwUnreadableUpload)
   if (upload.file.truncated) {
     throw new Refusal('pictureTooLarge', PICTURE_TOO_LARGE_MESSAGE)
   }

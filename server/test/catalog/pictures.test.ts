@@ -148,6 +148,19 @@ test('a request without a file is refused with the accepted formats', async () =
   )
 })
 
+test.each([
+  ['has no boundary', ''],
+  ['ends inside its file', '; boundary=a'],
+])('a multipart body that %s is refused', async (_fault, parameters) => {
+  const body = Buffer.from(
+    '--a\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc',
+  )
+  const response = await owner.post('/staff/pictures', body, {
+    'content-type': `multipart/form-data${parameters}`,
+  })
+  expect(response.body.code).toBe('unsupportedPicture')
+})
+
 test('a 15 MB JPEG with trailing data, like a motion photo, is accepted', async () => {
   expect(
     (await uploadFile(Buffer.concat([jpeg], MAX_PICTURE_BYTES))).status,
