@@ -1,3 +1,5 @@
+import type { NotNull } from 'kysely'
+
 import type { ServerContext } from '../context'
 import { publishOrderEvent } from '../orders/change-status'
 import { withLockedOrder } from '../orders/order-actions'
@@ -6,8 +8,8 @@ import {
   attemptInBatches,
   getLeaseExpiry,
   getRetryTime,
+  isAttemptDue,
 } from './retry-schedule'
-import type { NotNull } from 'kysely'
 
 /** Returns undefined when the refund is not due or another process holds it. */
 function claimRefund(context: ServerContext, orderId: string) {
@@ -20,7 +22,7 @@ function claimRefund(context: ServerContext, orderId: string) {
     }))
     .whereRef('orders.id', '=', 'refunds.orderId')
     .where('orderId', '=', orderId)
-    .where('nextAttemptAt', '<=', context.clock.now())
+    .where(isAttemptDue(context))
     .returning([
       'orderId',
       'paymentRef',
@@ -81,7 +83,7 @@ export async function retryRefunds(context: ServerContext): Promise<void> {
     .selectFrom('refunds')
     .select('orderId')
     .where('status', '=', 'pending')
-    .where('nextAttemptAt', '<=', context.clock.now())
+    .where(isAttemptDue(context))
     .execute()
   await attemptInBatches(context, dueRefunds, attemptRefund)
 }

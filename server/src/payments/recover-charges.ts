@@ -6,7 +6,11 @@ import {
   getProcessorKey,
   scheduleChargeRetry,
 } from './attempt-charge'
-import { attemptInBatches, getLeaseExpiry } from './retry-schedule'
+import {
+  attemptInBatches,
+  getLeaseExpiry,
+  isAttemptDue,
+} from './retry-schedule'
 import { settleCharge } from './settle-charge'
 import type { PendingCharge } from './tables'
 
@@ -22,7 +26,7 @@ function claimCharge(context: ServerContext, orderId: string) {
       nextAttemptAt: getLeaseExpiry(context),
     }))
     .where('orderId', '=', orderId)
-    .where('nextAttemptAt', '<=', context.clock.now())
+    .where(isAttemptDue(context))
     .returningAll()
     .executeTakeFirst()
 }
@@ -65,7 +69,7 @@ export async function recoverCharges(context: ServerContext): Promise<void> {
   const dueCharges = await context.database
     .selectFrom('pendingCharges')
     .select('orderId')
-    .where('nextAttemptAt', '<=', context.clock.now())
+    .where(isAttemptDue(context))
     .execute()
   await attemptInBatches(context, dueCharges, recoverCharge)
 }

@@ -1,9 +1,23 @@
+import { type Expression, sql, type SqlBool } from 'kysely'
+
 import type { ServerContext } from '../context'
 import { addMilliseconds, MINUTE_MS } from '../time'
 
 const BATCH_SIZE = 20
 const LEASE_MARGIN_MS = 1000
 const MAX_RETRY_DELAY_MS = MINUTE_MS
+// Exceeds every lease and retry delay, with a margin for clock skew.
+const MAX_SCHEDULED_DELAY_MS = 2 * MINUTE_MS
+
+/**
+ * Whether a row's `nextAttemptAt` has come. A time beyond MAX_SCHEDULED_DELAY_MS
+ * is due too: the clock was set back, which must not delay anyone's money.
+ */
+export function isAttemptDue({ clock }: ServerContext): Expression<SqlBool> {
+  const now = clock.now()
+  const latestValidTime = addMilliseconds(now, MAX_SCHEDULED_DELAY_MS)
+  return sql`(next_attempt_at <= ${now} or next_attempt_at > ${latestValidTime})`
+}
 
 /** When an attempt that starts now, of up to two processor calls, has timed out. */
 export function getLeaseExpiry({ clock, settings }: ServerContext): Date {

@@ -166,3 +166,14 @@ test('an order can be refunded after its member deletes their account', async ()
   expect(body.userId).toBeNull()
   expect(listRefundedCents(order)).toEqual([450])
 })
+
+test('a refund requested before the clock is set back is not delayed', async () => {
+  const { order } = await createReadyOrder()
+  server.clock.advanceTime(600 * MINUTE_MS)
+  await sendAction(owner, order, 'refund', { reason: 'Wrong drink' })
+  server.clock.setTime(null)
+
+  await server.runDueWork()
+
+  expect(listRefundedCents(order)).toEqual([450])
+})
