@@ -28,7 +28,10 @@ interface GiftDraft {
   idempotencyKey: string
 }
 
-async function findReplayedGift(transaction: Transaction, draft: GiftDraft) {
+async function findReplayedGift(
+  transaction: Transaction,
+  draft: GiftDraft,
+): Promise<GiftRow | undefined> {
   const gift = await transaction
     .selectFrom('gifts')
     .selectAll()
@@ -48,7 +51,9 @@ async function findReplayedGift(transaction: Transaction, draft: GiftDraft) {
       { giftId: gift.id },
     )
   }
-  return gift
+  return gift.status === 'sent'
+    ? gift
+    : { ...gift, status: 'held', claimedAt: null }
 }
 
 async function assertUnderDailyLimit(
@@ -113,7 +118,7 @@ async function recordGift(
   return gift
 }
 
-/** A repeated `idempotencyKey` returns its gift as it now stands. */
+/** A repeated `idempotencyKey` returns its gift as first sent: `sent` or `held`. */
 export function sendGift(
   { database, settings, clock }: ServerContext,
   draft: GiftDraft,

@@ -54,7 +54,7 @@ function assertBalanceCovers(
   if (requiredCoins > 0 && requiredCoins > coinBalance) {
     throw new Refusal(
       'insufficientCoins',
-      `That takes ${formatInteger(requiredCoins)} coins, and the balance is ${formatInteger(coinBalance)}.`,
+      `There aren't enough coins: that takes ${formatInteger(requiredCoins)}, and the balance is ${formatInteger(coinBalance)}.`,
       { coinBalance, requiredCoins },
     )
   }

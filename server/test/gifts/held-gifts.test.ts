@@ -39,6 +39,15 @@ describe('a gift to an unregistered phone', () => {
     expect(await getBalance(sender)).toBe(70)
   })
 
+  it('replays its first response after it is claimed', async () => {
+    const sender = await server.createMember({ coinBalance: 50 })
+    const toPhone = createPhone()
+    const { body: gift } = await sendGift(sender, { toPhone }, 'key')
+    await signIn(server, toPhone)
+
+    expect((await sendGift(sender, { toPhone }, 'key')).body).toEqual(gift)
+  })
+
   it('sends no text', async () => {
     const { toPhone } = await sendHeldGift()
     await server.runDueWork()
