@@ -13,17 +13,25 @@ const SOCKET_DIRECTORIES = [
 ]
 const MISSING_DATABASE_SQLSTATE = '3D000'
 
-/** The local server as psql reaches it; pg itself reads the other PG* variables. */
-function getLocalServerUrl(): string {
+/**
+ * Gives a URL without a host or user the defaults of psql. Those of pg are TCP
+ * and $USER, which a container may not set.
+ */
+export function completeDatabaseUrl(databaseUrl: string): string {
   const { PGHOST, PGPORT, PGUSER } = process.env
-  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
-    existsSync(`${directory}/.s.PGSQL.${PGPORT || 5432}`),
-  )
-  const parameters = new URLSearchParams({
-    host: PGHOST || socketDirectory || 'localhost',
-    user: PGUSER || userInfo().username,
-  })
-  return `postgresql:///?${parameters}`
+  const [base = '', query] = databaseUrl.split('?')
+  const authority = base.split('/')[2] ?? ''
+  const parameters = new URLSearchParams(query)
+  if (/(^|@)$/.test(authority) && !parameters.has('host')) {
+    const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+      existsSync(`${directory}/.s.PGSQL.${PGPORT || 5432}`),
+    )
+    parameters.set('host', PGHOST || socketDirectory || 'localhost')
+  }
+  if (!authority.includes('@') && !parameters.has('user')) {
+    parameters.set('user', PGUSER || userInfo().username)
+  }
+  return parameters.size > 0 ? `${base}?${parameters}` : base
 }
 
 // `URL` cannot parse a connection string that has a user but no host.
@@ -34,7 +42,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 /** The URL of database `name` on the DATABASE_URL server, else the local one. */
 export function getDatabaseUrl(name: string): string {
   return replaceDatabaseName(
-    process.env.DATABASE_URL || getLocalServerUrl(),
+    completeDatabaseUrl(process.env.DATABASE_URL || 'postgresql://'),
     name,
   )
 }

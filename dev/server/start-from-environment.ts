@@ -5,11 +5,14 @@ import * as z from 'zod'
 import { parseEnvironment, portSchema } from '../../server/src/settings'
 import { closeOnSignal } from '../../server/src/shutdown'
 import { StartupError } from '../../server/src/startup-error'
-import { getDatabaseUrl } from './local-database'
+import { completeDatabaseUrl } from './local-database'
 import { startDevServer } from './start-dev-server'
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().default(() => getDatabaseUrl('second_steep')),
+  DATABASE_URL: z
+    .string()
+    .default('postgresql:///second_steep')
+    .transform(completeDatabaseUrl),
   PORT: portSchema.default(4000),
   DEV_CONSOLE_PORT: portSchema.default(4001),
 })

@@ -76,6 +76,12 @@ test('/sweep answers once the refund and push due by the set clock are done', as
   ])
 })
 
+test('/clock accepts a time without seconds', async () => {
+  const response = await devConsole.put('/clock', { now: '2027-03-14T11:30Z' })
+
+  expect(response.status).toBe(204)
+})
+
 test('the conflict fault answers 409', async () => {
   await devConsole.put('/fault', { mode: 'conflict' })
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises'
 
 import cors from '@fastify/cors'
 import websocket from '@fastify/websocket'
+import { parsePhone } from '@second-steep/domain/phone'
 import fastify from 'fastify'
 import * as z from 'zod'
 
@@ -9,7 +10,6 @@ import type { ServerContext } from '../../../server/src/context'
 import type { App } from '../../../server/src/http/app'
 import { handleError } from '../../../server/src/http/error-handler'
 import { registerValidation } from '../../../server/src/http/validation'
-import { parsePhone } from '@second-steep/domain/phone'
 import { MEMBER_LOGINS, STAFF_LOGINS } from '../../demo/logins'
 import { FAULT_MODES, type FaultSwitch } from '../fault-switch'
 import { runDueWork } from '../run-due-work'
@@ -25,6 +25,14 @@ const PAGE_FILES = [
   { url: '/', fileName: 'page.html', type: 'text/html' },
   { url: '/page.css', fileName: 'page.css', type: 'text/css' },
 ]
+
+const clockSchema = z.object({
+  now: z.union([
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    z.null(),
+  ]),
+})
 
 function registerRecordRoutes(app: App, { context, standIns }: ConsoleTarget) {
   const { sms, push, payments } = standIns
@@ -70,18 +78,10 @@ function registerSwitchRoutes(
       return reply.status(204).send()
     },
   )
-  app.put(
-    '/clock',
-    {
-      schema: {
-        body: z.object({ now: z.iso.datetime({ offset: true }).nullable() }),
-      },
-    },
-    (request, reply) => {
-      clock.setTime(request.body.now)
-      return reply.status(204).send()
-    },
-  )
+  app.put('/clock', { schema: { body: clockSchema } }, (request, reply) => {
+    clock.setTime(request.body.now)
+    return reply.status(204).send()
+  })
   app.post('/sweep', async (_request, reply) => {
     await runDueWork(context)
     return reply.status(204).send()
