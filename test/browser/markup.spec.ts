@@ -1,0 +1,23 @@
+import { sendGift } from '../support/membership'
+import { expect, test } from './support/fixtures'
+
+const NAME = '<b>Ada</b>'
+const MESSAGE = '<img src=x onerror=alert(1)> &amp;'
+
+test('markup in a name or gift message stays text in the app', async ({
+  page,
+  cafe,
+  openApp,
+}) => {
+  const sender = await cafe.createMember({ name: NAME, coinBalance: 50 })
+  const member = await cafe.createMember()
+  await sendGift(sender, { toPhone: member.phone, message: MESSAGE })
+
+  for (const path of ['/', '/activity', '/gifts']) {
+    await openApp(path, member)
+    await expect(page.getByText(NAME).filter({ visible: true })).toBeVisible()
+    await expect(
+      page.getByText(MESSAGE).filter({ visible: true }),
+    ).toBeVisible()
+  }
+})
