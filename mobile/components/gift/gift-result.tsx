@@ -49,7 +49,7 @@ export function GiftResult({ gift }: { gift: Gift }) {
       <IllustratedHero
         scene="gift"
         title={t(`status.${gift.status}`)}
-        message={t(`result.${gift.status}`)}
+        message={t(isHeld ? 'result.held' : 'result.sent')}
       />
       <Panel className="gap-2">
         <ValueRow label={t('result.to')} value={describeCounterparty(gift)} />
