@@ -1,19 +1,8 @@
-import { useEffect, useState } from 'react'
+import { useDelayedFlag } from './use-delayed-flag'
 
 const SPINNER_DELAY_MS = 400
 
 /** True once `isPending` has stayed true for SPINNER_DELAY_MS. */
 export function useIsSlow(isPending: boolean): boolean {
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false)
-
-  useEffect(() => {
-    if (!isPending) return
-    const timer = setTimeout(() => setHasDelayElapsed(true), SPINNER_DELAY_MS)
-    return () => {
-      clearTimeout(timer)
-      setHasDelayElapsed(false)
-    }
-  }, [isPending])
-
-  return isPending && hasDelayElapsed
+  return useDelayedFlag(isPending, SPINNER_DELAY_MS)
 }

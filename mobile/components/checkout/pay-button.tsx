@@ -45,6 +45,7 @@ export function PayButton({ form, onChangeFulfilment }: Props) {
   const needsPayment = totalCents > 0
   return (
     <PillButton
+      isIrreversible
       label={
         needsPayment
           ? t('pay', { amount: formatCents(totalCents) })

@@ -44,6 +44,7 @@ export function ConfirmSheet({
         <Notice variant="danger" title={toApiProblem(error).message} />
       ) : null}
       <PillButton
+        isIrreversible
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isBusy={isBusy}

@@ -1,5 +1,6 @@
 import { cx } from 'class-variance-authority'
 
+import { useDelayedFlag } from '@/hooks/use-delayed-flag'
 import { useIsSlow } from '@/hooks/use-is-slow'
 
 import { AppText } from './app-text'
@@ -17,6 +18,8 @@ const VARIANTS = {
 
 const DISABLED_VARIANT = { background: 'bg-fill', tone: 'muted' } as const
 
+const DOUBLE_TAP_INTERVAL_MS = 500
+
 interface Props {
   /** On a disabled button, the label says why it is disabled. */
   label: string
@@ -28,6 +31,11 @@ interface Props {
   isDisabled?: boolean
   /** Ignores presses at once, and shows a spinner if the call is slow. */
   isBusy?: boolean
+  /**
+   * Ignores presses for DOUBLE_TAP_INTERVAL_MS after mounting, so that a double
+   * tap on the control that revealed this button cannot also press it.
+   */
+  isIrreversible?: boolean
   className?: string
 }
 
@@ -38,17 +46,22 @@ export function PillButton({
   icon,
   isDisabled = false,
   isBusy = false,
+  isIrreversible = false,
   className,
   ...props
 }: Props) {
   const isSlow = useIsSlow(isBusy)
+  const hasIntervalElapsed = useDelayedFlag(
+    isIrreversible,
+    DOUBLE_TAP_INTERVAL_MS,
+  )
   const { background, tone } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant]
   return (
     <Tappable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || (isIrreversible && !hasIntervalElapsed)}
       className={cx(
         'flex-row items-center justify-center gap-1.5 rounded-full py-1.5',
         size === 'large' ? 'min-h-[52px] px-5' : 'min-h-11 px-4',

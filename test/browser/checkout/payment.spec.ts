@@ -34,7 +34,7 @@ test('Back after paying opens Home, with the order and an empty bag', async ({
   await expectOrderPlaced(page)
   await getButton(page, 'Back').click()
 
-  await expect(getButton(page, /^Order \d+ received/)).toBeVisible()
+  await expect(getButton(page, /^Order \d+ placed/)).toBeVisible()
   await expect(getButton(page, 'Bag, empty')).toBeVisible()
 })
 
@@ -90,6 +90,25 @@ test('two quick presses on Pay with a saved card charge once', async ({
   await expectOrderPlaced(page)
 
   expect(listChargedAmounts(cafe)).toEqual([520])
+})
+
+test('Pay is disabled during a double tap on Checkout', async ({
+  openCheckout,
+  page,
+}) => {
+  await page.clock.install()
+  await openCheckout({ lines: FREE_LATTE })
+  await getButton(page, 'Back').click()
+  await getButton(page, 'Bag, 1 item').click()
+  await expect(getButton(page, 'Checkout')).toBeEnabled()
+  await page.clock.pauseAt(Date.now() + 60_000)
+
+  await getButton(page, 'Checkout').click()
+
+  await page.clock.runFor(300)
+  await expect(getButton(page, 'Place order')).toBeDisabled()
+  await page.clock.resume()
+  await expect(getButton(page, 'Place order')).toBeEnabled()
 })
 
 test('a card saved at checkout is preselected next time', async ({
