@@ -64,6 +64,6 @@ test('tracking without an order', async ({ cafe, member, openApp, page }) => {
   await getHeading(page, 'Your order').waitFor()
   await captureApp(page, 'tracking-loading')
   await cafe.setFault('none')
-  await getHeading(page, "That didn't load").waitFor()
+  await getHeading(page, 'Nothing here').waitFor()
   await captureApp(page, 'tracking-error')
 })

@@ -1,13 +1,15 @@
+import { isActiveStatus } from '@second-steep/domain/order-status'
 import { useTranslation } from 'react-i18next'
 
 import type { StackRouteProps } from '@/app/routes'
+import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { OrderTracker } from '@/components/tracking/order-tracker'
 import { TrackingFallback } from '@/components/tracking/tracking-fallback'
 import { RoundButton } from '@/components/ui/round-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { useOrderDetail } from '@/hooks/use-member-orders'
-import { useOrderPollInterval } from '@/hooks/use-order-poll-interval'
+import { useOrderDetail } from '@/hooks/order/use-member-orders'
+import { useOrderPollInterval } from '@/hooks/order/use-order-poll-interval'
 
 export function TrackingScreen({
   navigation,
@@ -37,6 +39,11 @@ export function TrackingScreen({
             navigation.navigate('Receipt', { orderId }, { pop: true })
           }
         />
+      }
+      footer={
+        !isActiveStatus(order.status) && (
+          <ReorderButton order={order} size="large" />
+        )
       }
     >
       <StaleNotice query={query} />

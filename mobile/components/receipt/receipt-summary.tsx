@@ -4,8 +4,9 @@ import { View } from 'react-native'
 import { OrderStatusTag } from '@/components/order/order-status-tag'
 import { AppText } from '@/components/ui/app-text'
 import { IconTile } from '@/components/ui/icon-tile'
-import { describeFulfilment } from '@/lib/describe-order'
-import { formatDayAndTime } from '@/lib/format-time'
+import { MODE_ICONS } from '@/constants/mode-icons'
+import { describeFulfilment } from '@/lib/text/describe-order'
+import { formatDayAndTime } from '@/lib/text/format-time'
 
 export function ReceiptSummary({ order }: { order: Order }) {
   return (
@@ -17,7 +18,7 @@ export function ReceiptSummary({ order }: { order: Order }) {
         <OrderStatusTag order={order} />
       </View>
       <View className="flex-row items-center gap-3 p-4">
-        <IconTile icon="storefront-outline" />
+        <IconTile icon={MODE_ICONS[order.mode]} />
         <View className="flex-1">
           <AppText size="row" weight="semibold">
             {describeFulfilment(order)}

@@ -11,7 +11,7 @@ import { OrderLineRow } from '@/components/order/order-line-row'
 import { RefundNotice } from '@/components/order/refund-notice'
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
-import { isOrderReversed } from '@/lib/describe-refund'
+import { isOrderReversed } from '@/lib/text/describe-refund'
 
 import { CancelOrderAction } from './cancel-order-action'
 import { PushPrompt } from './push-prompt'
@@ -28,7 +28,10 @@ export function OrderTracker({ order }: { order: Order }) {
       {earnsCoins && isFulfilled && (
         <CoinStrip message={t('coinsEarned', coins)} />
       )}
-      <RefundNotice order={order} />
+      <RefundNotice
+        order={order}
+        isUnderHeading={order.status === 'cancelled'}
+      />
       {hasPendingCoins(order.status) && <PushPrompt />}
       <Panel className="gap-3">
         {order.lines.map((line) => (

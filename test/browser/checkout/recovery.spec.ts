@@ -75,7 +75,7 @@ test('a paid order whose answer was lost leaves the bag after a restart', async 
   await expect.poll(() => listChargedAmounts(cafe)).toEqual([520])
   await page.goto('/')
 
-  await expect(getButton(page, /^Order \d+ received/)).toBeVisible()
+  await expect(getButton(page, /^Order \d+ placed/)).toBeVisible()
   await expect(getButton(page, 'Bag, empty')).toBeVisible()
   expect(listChargedAmounts(cafe)).toEqual([520])
 })

@@ -80,7 +80,7 @@ test.describe('an order in progress', () => {
     const member = await cafe.createMember()
     order = await cafe.placeOrder(member, [{ name: 'Latte' }])
     await openApp('/history', member)
-    await expect(getHistoryCards(page)).toContainText('Received')
+    await expect(getHistoryCards(page)).toContainText('Paid')
   })
 
   test('shows its live status', async ({ page, cafe }) => {

@@ -124,8 +124,23 @@ test('Home shows a card that opens each active order', async ({
   await openApp('/', member)
 
   await expect(
-    getVisibleText(page, `Order ${secondOrder.number} received`),
+    getVisibleText(page, `Order ${secondOrder.number} placed`),
   ).toBeVisible()
   await getVisibleText(page, `Preparing order ${firstOrder.number}`).click()
   await expect(getHeading(page, `Order ${firstOrder.number}`)).toBeVisible()
+})
+
+test('a cancelled order can be reordered from its tracking', async ({
+  member,
+  openTracking,
+  page,
+}) => {
+  const order = await openTracking()
+  await member.post(`/orders/${order.id}/cancel`)
+
+  await getButton(page, 'Reorder').click()
+
+  await expect(
+    getVisibleText(page, `Added 1 item from order ${order.number}`),
+  ).toBeVisible()
 })
