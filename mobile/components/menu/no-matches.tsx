@@ -10,11 +10,13 @@ import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { TextButton } from '@/components/ui/text-button'
 
-export interface NoMatchesProps {
+interface Props {
   /** The entries that were searched. */
   entries: MenuEntry[]
   query: string
-  isFiltered: boolean
+  /** Shown when there is no near spelling to offer. */
+  hint: string
+  closeLabel: string
   onSearch(query: string): void
   onClose(): void
 }
@@ -23,16 +25,16 @@ export interface NoMatchesProps {
 export function NoMatches({
   entries,
   query,
-  isFiltered,
+  hint,
+  closeLabel,
   onSearch,
   onClose,
-}: NoMatchesProps) {
+}: Props) {
   const { t } = useTranslation('menu')
   const suggestions = useMemo(
     () => suggestQueries(entries, query),
     [entries, query],
   )
-  const hint = t(isFiltered ? 'search.noMatchFiltered' : 'search.noMatchHint')
 
   return (
     <Panel className="items-center gap-2">
@@ -58,7 +60,7 @@ export function NoMatches({
           ))}
         </View>
       )}
-      <TextButton label={t('search.browse')} onPress={onClose} />
+      <TextButton label={closeLabel} onPress={onClose} />
     </Panel>
   )
 }

@@ -9,24 +9,33 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { PillButton } from '@/components/ui/pill-button'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { useMenuListProps } from '@/hooks/use-menu-list-props'
+import { useMenuListProps } from '@/hooks/menu/use-menu-list-props'
 import { useRecentSearchesStore } from '@/stores/recent-searches.store'
 
 import { MenuEntryRow } from './menu-entry-row'
 import { MenuNotices } from './menu-notices'
-import { NoMatches, type NoMatchesProps } from './no-matches'
+import { NoMatches } from './no-matches'
 
-interface Props extends NoMatchesProps {
+interface Props {
+  /** The entries that were searched. */
+  entries: MenuEntry[]
   results: MenuEntry[]
+  query: string
+  isFiltered: boolean
+  onSearch(query: string): void
+  onClose(): void
   onRequestCategory(category: string): void
 }
 
 export const SearchMatches = memo(function SearchMatches({
+  entries,
   results,
+  query,
+  isFiltered,
+  onSearch,
+  onClose,
   onRequestCategory,
-  ...searchProps
 }: Props) {
-  const { entries, query, onClose } = searchProps
   const { t } = useTranslation('menu')
   const listRef = useRef<FlashListRef<MenuEntry>>(null)
   const listProps = useMenuListProps()
@@ -76,7 +85,16 @@ export const SearchMatches = memo(function SearchMatches({
           </View>
         </>
       }
-      ListEmptyComponent={<NoMatches {...searchProps} />}
+      ListEmptyComponent={
+        <NoMatches
+          entries={entries}
+          query={query}
+          hint={t(isFiltered ? 'search.noMatchFiltered' : 'search.noMatchHint')}
+          closeLabel={t('search.browse')}
+          onSearch={onSearch}
+          onClose={onClose}
+        />
+      }
       {...listProps}
     />
   )

@@ -1,17 +1,18 @@
 import type { RewardClass } from '@second-steep/domain/menu-index'
 import type { RewardChoice } from '@second-steep/domain/reward-choices'
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { NoMatches } from '@/components/menu/no-matches'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
-import { useCurrentMenu } from '@/hooks/use-catalog'
-import { useMenuSearch } from '@/hooks/use-menu-search'
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
+import { useMenuSearch } from '@/hooks/menu/use-menu-search'
 
 import { ChoiceGrid, type GridCell } from './choice-grid'
-import { NoMatchingChoice } from './no-matching-choice'
+import type { ChoiceAction } from './choice-tile'
 
 const isAvailableUsual = ({ isUsual, status }: RewardChoice) =>
   isUsual && status !== 'soldOut'
@@ -27,9 +28,19 @@ function insertHeadingAfterUsuals(
     : choices
 }
 
-interface Props {
+/** The search, category and item of the last pressed tile. */
+export interface BrowsePosition {
+  query: string
+  category: string | null
+  itemId: string
+}
+
+export interface ChoiceBrowserProps {
   rewardClass: RewardClass
   choices: RewardChoice[]
+  /** Restored on mount: after Undo, and after Back from Item detail. */
+  savedPosition: BrowsePosition | null
+  onSavePosition(position: BrowsePosition): void
   onChoose(choice: RewardChoice): void
   onCustomise(choice: RewardChoice): void
 }
@@ -37,11 +48,16 @@ interface Props {
 export function ChoiceBrowser({
   rewardClass,
   choices,
-  ...tileHandlers
-}: Props) {
+  savedPosition,
+  onSavePosition,
+  onChoose,
+  onCustomise,
+}: ChoiceBrowserProps) {
   const { t } = useTranslation('rewards')
-  const [searchText, setSearchText] = useState('')
-  const [selectedCategory, setSelectedCategory] = useState<string | null>(null)
+  const [searchText, setSearchText] = useState(savedPosition?.query ?? '')
+  const [selectedCategory, setSelectedCategory] = useState(
+    savedPosition?.category ?? null,
+  )
   const entries = useMemo(() => choices.map(({ entry }) => entry), [choices])
   const { query, results } = useMenuSearch(entries, searchText)
   const categories = (useCurrentMenu().menu?.categories ?? []).filter(
@@ -65,6 +81,22 @@ export function ChoiceBrowser({
     setSelectedCategory(category)
   }
 
+  const handleSelect = useCallback(
+    (choice: RewardChoice, action: ChoiceAction) => {
+      onSavePosition({
+        query,
+        category: selectedCategory,
+        itemId: choice.entry.id,
+      })
+      if (action === 'choose') onChoose(choice)
+      else onCustomise(choice)
+    },
+    [query, selectedCategory, onSavePosition, onChoose, onCustomise],
+  )
+
+  const isSavedList =
+    savedPosition?.query === query &&
+    savedPosition.category === selectedCategory
   const firstChipLabel = t(
     choices.some(isAvailableUsual) ? 'chooser.usuals' : 'chooser.all',
   )
@@ -94,16 +126,18 @@ export function ChoiceBrowser({
         key={`${selectedCategory}:${query}`}
         cells={listCells()}
         query={query}
+        initialItemId={isSavedList ? savedPosition.itemId : null}
         emptyState={
-          <NoMatchingChoice
-            rewardClass={rewardClass}
+          <NoMatches
             entries={entries}
             query={query}
+            hint={t('chooser.noMatch.message', { query })}
+            closeLabel={t(`chooser.noMatch.action.${rewardClass}`)}
             onSearch={setSearchText}
-            onReset={() => selectCategory(null)}
+            onClose={() => selectCategory(null)}
           />
         }
-        {...tileHandlers}
+        onSelect={handleSelect}
       />
     </View>
   )

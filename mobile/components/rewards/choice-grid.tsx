@@ -1,11 +1,18 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet'
 import type { RewardChoice } from '@second-steep/domain/reward-choices'
-import { FlashList } from '@shopify/flash-list'
-import type { ComponentProps, ReactElement } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import {
+  type ComponentProps,
+  type ReactElement,
+  useEffect,
+  useRef,
+  useState,
+} from 'react'
 import { View } from 'react-native'
 
 import { SectionHead } from '@/components/ui/section-head'
 import { GAP, GUTTER } from '@/constants/layout'
+import { useIsSheetExpanded } from '@/hooks/use-is-sheet-expanded'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 
 import { ChoiceTile } from './choice-tile'
@@ -18,13 +25,38 @@ export type GridCell = RewardChoice | string
 interface Props extends Omit<ComponentProps<typeof ChoiceTile>, 'choice'> {
   cells: GridCell[]
   emptyState: ReactElement
+  /** The item to scroll into view. */
+  initialItemId: string | null
 }
 
-export function ChoiceGrid({ cells, emptyState, ...tileProps }: Props) {
+export function ChoiceGrid({
+  cells,
+  emptyState,
+  initialItemId,
+  ...tileProps
+}: Props) {
   const insets = useScreenInsets()
   const SheetScrollView = useBottomSheetScrollableCreator()
+  const listRef = useRef<FlashListRef<GridCell>>(null)
+  const [isLoaded, setIsLoaded] = useState(false)
+  // The sheet holds its list at offset 0 until it is expanded.
+  const canScroll = useIsSheetExpanded() && isLoaded
+  const initialIndex = cells.findIndex(
+    (cell) => typeof cell !== 'string' && cell.entry.id === initialItemId,
+  )
+
+  useEffect(() => {
+    if (!canScroll || initialIndex < COLUMN_COUNT) return
+    void listRef.current?.scrollToIndex({
+      index: initialIndex,
+      viewPosition: 0.5,
+    })
+  }, [canScroll, initialIndex])
+
   return (
     <FlashList
+      ref={listRef}
+      onLoad={() => setIsLoaded(true)}
       data={cells}
       numColumns={COLUMN_COUNT}
       renderScrollComponent={SheetScrollView}

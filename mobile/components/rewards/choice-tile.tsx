@@ -10,7 +10,7 @@ import { ItemPicture } from '@/components/ui/item-picture'
 import { Tag } from '@/components/ui/tag'
 import { Tappable } from '@/components/ui/tappable'
 import { TextButton } from '@/components/ui/text-button'
-import { joinDetails } from '@/lib/describe-order'
+import { joinDetails } from '@/lib/text/describe-order'
 
 /** "Oat milk +$0.70 · House matcha" */
 function describeOptions({ options }: RewardChoice): string {
@@ -35,18 +35,18 @@ function PriceLabel({ priceCents }: { priceCents: number }) {
   )
 }
 
+export type ChoiceAction = 'choose' | 'customise'
+
 interface Props {
   choice: RewardChoice
   query: string
-  onChoose(choice: RewardChoice): void
-  onCustomise(choice: RewardChoice): void
+  onSelect(choice: RewardChoice, action: ChoiceAction): void
 }
 
 export const ChoiceTile = memo(function ChoiceTile({
   choice,
   query,
-  onChoose,
-  onCustomise,
+  onSelect,
 }: Props) {
   const { t } = useTranslation(['rewards', 'common'])
   const { entry, status } = choice
@@ -67,7 +67,7 @@ export const ChoiceTile = memo(function ChoiceTile({
         disabled={isSoldOut}
         className="grow"
         onPress={() =>
-          status === 'ready' ? onChoose(choice) : onCustomise(choice)
+          onSelect(choice, status === 'ready' ? 'choose' : 'customise')
         }
       >
         <View className="mb-2">
@@ -107,7 +107,7 @@ export const ChoiceTile = memo(function ChoiceTile({
           label={t('chooser.customise')}
           aria-label={t('chooser.customiseItem', { name: entry.name })}
           size="secondary"
-          onPress={() => onCustomise(choice)}
+          onPress={() => onSelect(choice, 'customise')}
           className="-mt-2 self-start"
         />
       )}

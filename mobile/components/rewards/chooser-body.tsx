@@ -1,17 +1,16 @@
 import type { Reward } from '@second-steep/domain/contracts/reward'
-import type { RewardChoice } from '@second-steep/domain/reward-choices'
 import type { RewardAvailability } from '@second-steep/domain/rewards'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { BagFullNotice } from '@/components/bag/bag-full-notice'
 import { LoadFailure } from '@/components/ui/load-failure'
-import { Notice } from '@/components/ui/notice'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
 import { StateMessage } from '@/components/ui/state-message'
-import { useRewardChoices } from '@/hooks/use-reward-offers'
-import { describeRewardBlocker } from '@/lib/describe-reward-blocker'
+import { useRewardChoices } from '@/hooks/rewards/use-reward-offers'
+import { describeRewardBlocker } from '@/lib/text/describe-reward-blocker'
 
-import { ChoiceBrowser } from './choice-browser'
+import { ChoiceBrowser, type ChoiceBrowserProps } from './choice-browser'
 
 function GridSkeleton() {
   return (
@@ -26,19 +25,17 @@ function GridSkeleton() {
   )
 }
 
-interface Props {
+interface Props extends Omit<ChoiceBrowserProps, 'rewardClass' | 'choices'> {
   reward: Reward
   offer: RewardAvailability | null
   isBagFull: boolean
-  onChoose(choice: RewardChoice): void
-  onCustomise(choice: RewardChoice): void
 }
 
 export function ChooserBody({
   reward,
   offer,
   isBagFull,
-  ...tileHandlers
+  ...browserProps
 }: Props) {
   const { t } = useTranslation('rewards')
   const { choices, error, refetch } = useRewardChoices(reward)
@@ -72,13 +69,13 @@ export function ChooserBody({
     <>
       {isBagFull && (
         <View className="px-4 pb-2">
-          <Notice variant="danger" title={t('chooser.bagFull')} />
+          <BagFullNotice />
         </View>
       )}
       <ChoiceBrowser
         rewardClass={reward.rewardClass}
         choices={choices}
-        {...tileHandlers}
+        {...browserProps}
       />
     </>
   )

@@ -79,15 +79,18 @@ export function PickPicture({
           </View>
         </Animated.View>
       </View>
-      <AppText
-        role="status"
-        size="section"
-        weight="bold"
-        tone="on-matcha"
-        className="text-center"
-      >
-        {caption}
-      </AppText>
+      {/* Opaque, so that the coins pass behind the caption. */}
+      <View className="rounded-feature bg-matcha-fill px-4 py-2">
+        <AppText
+          role="status"
+          size="input"
+          weight="bold"
+          tone="on-matcha"
+          className="text-center"
+        >
+          {caption}
+        </AppText>
+      </View>
     </View>
   )
 }

@@ -8,12 +8,13 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { ModalSheet } from '@/components/ui/modal-sheet'
-import { useRewardOffer } from '@/hooks/use-reward-offers'
-import { useRewardPick } from '@/hooks/use-reward-pick'
-import { joinDetails } from '@/lib/describe-order'
+import { useRewardOffer } from '@/hooks/rewards/use-reward-offers'
+import { useRewardPick } from '@/hooks/rewards/use-reward-pick'
+import { joinDetails } from '@/lib/text/describe-order'
 import { useBagStore } from '@/stores/bag.store'
 import { useSessionStore } from '@/stores/session.store'
 
+import type { BrowsePosition } from './choice-browser'
 import { ChooserBody } from './chooser-body'
 import { PickConfirmation } from './pick-confirmation'
 
@@ -59,6 +60,7 @@ function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
     reward,
     replacedLineId,
   )
+  const [position, setPosition] = useState<BrowsePosition | null>(null)
   const lineId = pick?.line.id ?? replacedLineId
   const offer = useRewardOffer(reward, lineId)
 
@@ -108,6 +110,8 @@ function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
           reward={reward}
           offer={offer}
           isBagFull={isBagFull}
+          savedPosition={position}
+          onSavePosition={setPosition}
           onChoose={addChoice}
           onCustomise={customiseChoice}
         />

@@ -63,7 +63,7 @@ test('a search for a treat finds nothing among the drinks', async ({
 test('a misspelt search offers the near spelling', async ({ page }) => {
   await page.getByLabel('Search drinks').pressSequentially('capucino')
 
-  await getButton(page, /^Search for “cappuccino”/i).click()
+  await getButton(page, /^cappuccino$/).click()
 
   await expect(getChoiceTile(page, 'Cappuccino')).toBeVisible()
 })
@@ -99,6 +99,26 @@ test('Back from Customise returns to the chooser', async ({ page }) => {
 
   await getChoiceTile(page, 'Latte').click()
   await expect(page.getByText('Latte is in your bag')).toBeVisible()
+})
+
+test('Back from Customise keeps the search', async ({ page }) => {
+  await page.getByLabel('Search drinks').fill('mojito')
+  await expect(getChoiceTile(page, 'Latte')).toBeHidden()
+  await getButton(page, 'Customise Classic Mojito').click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+
+  await getButton(page, 'Back').click()
+
+  await expect(page.getByLabel('Search drinks')).toHaveValue('mojito')
+})
+
+test('Undo scrolls back to the chosen item', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Coffee' }).click()
+  await getChoiceTile(page, 'Cold Brew').click()
+
+  await getButton(page, 'Undo').click()
+
+  await expect(getChoiceTile(page, 'Cold Brew')).toBeInViewport({ ratio: 0.99 })
 })
 
 test('the open chooser says so when the balance stops covering it', async ({

@@ -71,7 +71,7 @@ test('a third reward is refused with the reason', async ({
     '2 rewards already chosen',
   )
   await expect(
-    getVisibleText(page, '200 coins are used at checkout'),
+    getVisibleText(page, '200 coins will be used at checkout'),
   ).toBeVisible()
 })
 
