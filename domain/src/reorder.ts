@@ -1,4 +1,4 @@
-import { addBagLine, type BagLine, createLineDraft } from './bag'
+import { addBagLine, type Bag, type BagLine, createLineDraft } from './bag'
 import type { CafeLocation } from './contracts/location'
 import type { Menu } from './contracts/menu'
 import type { Order, OrderLine } from './contracts/order'
@@ -30,16 +30,22 @@ export interface ReorderPlan {
 /**
  * The location and mode that an empty bag takes from `order`. Null when the
  * bag keeps its own: it has lines, or the order's location is not listed.
+ * The bag keeps its table when its location and mode do not change.
  */
 export function getAdoptedFulfilment(
   order: Pick<Order, 'locationId' | 'mode'>,
-  bagLines: readonly BagLine[],
+  bag: Bag,
   locations: readonly Pick<CafeLocation, 'id' | 'modes'>[],
-): { locationId: string; mode: Mode; tableNumber: null } | null {
+): { locationId: string; mode: Mode; tableNumber: number | null } | null {
   const modes = locations.find(({ id }) => id === order.locationId)?.modes ?? []
   const mode = modes.includes(order.mode) ? order.mode : modes[0]
-  if (bagLines.length > 0 || !mode) return null
-  return { locationId: order.locationId, mode, tableNumber: null }
+  if (bag.lines.length > 0 || !mode) return null
+  const isUnchanged = bag.locationId === order.locationId && bag.mode === mode
+  return {
+    locationId: order.locationId,
+    mode,
+    tableNumber: isUnchanged ? bag.tableNumber : null,
+  }
 }
 
 function getKeptOptionIds(entry: MenuEntry, optionIds: string[]): string[] {

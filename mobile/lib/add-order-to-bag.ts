@@ -36,7 +36,8 @@ export async function addOrderToBag(
   const locations =
     queryClient.getQueryData<CafeLocation[]>(queryKeys.locations) ?? []
   const { locationId, mode, tableNumber, lines } = useBagStore.getState()
-  const fulfilment = getAdoptedFulfilment(order, lines, locations)
+  const previousBag = { locationId, mode, tableNumber, lines }
+  const fulfilment = getAdoptedFulfilment(order, previousBag, locations)
   const targetLocationId =
     fulfilment?.locationId ?? locationId ?? order.locationId
 
@@ -73,6 +74,6 @@ export async function addOrderToBag(
       locations.find(({ id }) => id === targetLocationId)?.name ??
       order.locationName,
     adoptedMode: fulfilment?.mode,
-    previousBag: { locationId, mode, tableNumber, lines },
+    previousBag,
   }
 }
