@@ -10,10 +10,10 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { Tag } from '@/components/ui/tag'
-import type { ItemFormState } from '@/hooks/use-item-form'
-import { joinDetails } from '@/lib/describe-order'
+import type { ItemFormState } from '@/hooks/item/use-item-form'
+import { joinDetails } from '@/lib/text/describe-order'
 
-import { describeAllergens } from './describe-allergens'
+import { describeAllergens } from '@/lib/text/describe-allergens'
 
 interface Props {
   entry: MenuEntry
@@ -48,16 +48,22 @@ function ItemPrice({ entry, form }: Props) {
 
 function ItemDiets({ entry, form }: Props) {
   const { t } = useTranslation(['item', 'menu'])
-  const diets = joinDetails(entry.diets.map((diet) => t(`menu:diet.${diet}`)))
+  const dietNames = entry.diets.map((diet) => t(`menu:diet.${diet}`))
+  const diets = joinDetails(dietNames)
   const defaultOptionIds = getDefaultOptionIds(entry)
   const isStandard = form.optionIds.every((id) => defaultOptionIds.includes(id))
   // The diets hold only for the defaults, so a customised item is not green.
   const tone = isStandard ? 'success' : 'muted'
+  const label = isStandard
+    ? t('dietsAsStandard', { diets })
+    : t('dietsWhenCustomised', {
+        diets: dietNames.join(t('dietSeparator')).toLowerCase(),
+      })
   return (
     <View className="flex-row gap-1.5">
       <Icon name="leaf-outline" size={16} tone={tone} />
       <AppText size="secondary" tone={tone} className="flex-1">
-        {entry.groups.length > 0 ? t('dietsAsStandard', { diets }) : diets}
+        {entry.groups.length > 0 ? label : diets}
       </AppText>
     </View>
   )
