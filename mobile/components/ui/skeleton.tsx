@@ -24,7 +24,7 @@ export function SkeletonGroup({
       className={className}
     >
       {children}
-      <View className="absolute inset-x-0 top-16 items-center">
+      <View className="absolute inset-0 max-h-64 items-center justify-center">
         <DelayedSpinner />
       </View>
     </View>
