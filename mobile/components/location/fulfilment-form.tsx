@@ -1,6 +1,7 @@
 import type { FulfilmentChoice } from '@second-steep/domain/contracts/fulfilment-form'
 import type { CafeLocation } from '@second-steep/domain/contracts/location'
 import { MAX_TABLE_NUMBER } from '@second-steep/domain/limits'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -26,6 +27,8 @@ interface Props {
 export function FulfilmentForm({ locations, onConfirmed }: Props) {
   const { t } = useTranslation(['location', 'common'])
   const form = useFulfilmentForm(onConfirmed)
+  // An untouched form must not open the keyboard over the other choices.
+  const [hasSelectedMode, setHasSelectedMode] = useState(false)
   const selectedLocation = locations.find(({ id }) => id === form.locationId)
 
   return (
@@ -54,7 +57,10 @@ export function FulfilmentForm({ locations, onConfirmed }: Props) {
                 detail={t(`modeDetail.${mode}`)}
                 trailing={<Icon name={MODE_ICONS[mode]} tone="muted" />}
                 isChecked={mode === form.mode}
-                onPress={() => form.selectMode(mode)}
+                onPress={() => {
+                  form.selectMode(mode)
+                  setHasSelectedMode(true)
+                }}
               />
             ))}
           </View>
@@ -65,6 +71,7 @@ export function FulfilmentForm({ locations, onConfirmed }: Props) {
               label={t('tableNumber')}
               note={t('tableRange', { max: MAX_TABLE_NUMBER })}
               placeholder={t('tablePlaceholder')}
+              autoFocus={hasSelectedMode}
               inputMode="numeric"
               enterKeyHint="done"
               onSubmitEditing={() => form.confirm()}
@@ -76,7 +83,11 @@ export function FulfilmentForm({ locations, onConfirmed }: Props) {
             locationName={selectedLocation.name}
           />
           {form.error && (
-            <Notice variant="danger" title={toApiProblem(form.error).message} />
+            <Notice
+              variant="danger"
+              title={t('menuFailed', { name: selectedLocation.name })}
+              message={toApiProblem(form.error).message}
+            />
           )}
           <PillButton
             label={t(form.isTableMissing ? 'tableRequired' : 'confirm')}

@@ -90,7 +90,8 @@ export function useFulfilmentForm(
     }).success,
     removedLines: findRemovedLines(menuQuery.data),
     isConfirming: menuCheck.isPending,
-    error: menuCheck.error,
+    // A reconnection loads the menu, which resolves the error.
+    error: menuQuery.data ? null : menuCheck.error,
     selectLocation,
     selectMode: (nextMode: Mode) =>
       setValue('mode', nextMode, { shouldValidate: true }),
