@@ -19,6 +19,18 @@ test('coins free one unit of a line of three', async ({ page }) => {
   await expect(getButton(page, 'Use 100 coins')).toBeHidden()
 })
 
+test('an edited reward line stays a reward and charges its extras', async ({
+  page,
+}) => {
+  await getButton(page, 'Use 100 coins').click()
+  await getButton(page, 'Edit').click()
+  await page.getByRole('radio', { name: 'Oat milk' }).click()
+  await getButton(page, 'Update bag · $0.70').click()
+
+  await expect(getBagLine(page, 'Latte')).toContainText('Reward')
+  await expect(getValueRow(page, 'Subtotal', '$0.70')).toBeVisible()
+})
+
 test('a reward line is swapped for another item', async ({ page }) => {
   await getButton(page, 'Use 100 coins').click()
   await getButton(page, 'Swap').click()
