@@ -5,6 +5,7 @@ import { OwnerGate } from './shell/owner-gate'
 import { RouteError } from './shell/route-error'
 import { SessionGate } from './shell/session-gate'
 import { Splash } from './shell/splash'
+import { WakeLockLayout } from './shell/wake-lock-layout'
 
 type PageLoaders = Record<string, () => Promise<ComponentType>>
 
@@ -19,7 +20,7 @@ const STAFF_PAGES: PageLoaders = {
 }
 
 const OWNER_PAGES: PageLoaders = {
-  'locations/*': async () =>
+  locations: async () =>
     (await import('./features/locations/locations-page')).LocationsPage,
   reports: async () =>
     (await import('./features/reports/reports-page')).ReportsPage,
@@ -47,7 +48,10 @@ export const router = createBrowserRouter(
           ErrorBoundary: RouteError,
           children: [
             { index: true, element: kitchenRedirect },
-            ...createLazyRoutes(STAFF_PAGES),
+            {
+              Component: WakeLockLayout,
+              children: createLazyRoutes(STAFF_PAGES),
+            },
             { Component: OwnerGate, children: createLazyRoutes(OWNER_PAGES) },
             { path: '*', element: kitchenRedirect },
           ],

@@ -7,15 +7,12 @@ export const SESSION_KEY = ['session']
 export const CATALOG_KEY = ['catalog']
 export const ORDERS_KEY = ['orders']
 
-export function clearSession(): void {
+function clearExpiredSession(error: unknown): void {
+  if (getRefusal(error)?.code !== 'notSignedIn') return
   queryClient.setQueryData(SESSION_KEY, { staff: null })
   queryClient.removeQueries({
     predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0],
   })
-}
-
-function clearExpiredSession(error: unknown): void {
-  if (getRefusal(error)?.code === 'notSignedIn') clearSession()
 }
 
 export const queryClient = new QueryClient({

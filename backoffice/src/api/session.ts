@@ -4,14 +4,18 @@ import type {
 } from '@second-steep/domain/contracts/staff/account'
 import { useMutation, useQuery } from '@tanstack/react-query'
 
-import { showErrorToast } from '../lib/error-toast'
 import { api, fetchJson } from './client'
-import { clearSession, queryClient, SESSION_KEY } from './query-client'
+import { queryClient, SESSION_KEY } from './query-client'
+
+// Each read renews the session, so a tablet left on never reaches its expiry.
+const RENEWAL_INTERVAL_MS = 3_600_000
 
 export function useSessionQuery() {
   return useQuery({
     queryKey: SESSION_KEY,
     queryFn: () => fetchJson<StaffSession>('/staff/session'),
+    refetchInterval: RENEWAL_INTERVAL_MS,
+    refetchIntervalInBackground: true,
   })
 }
 
@@ -26,7 +30,7 @@ export function useSignIn() {
 export function useSignOut() {
   return useMutation({
     mutationFn: () => api.delete('/staff/session'),
-    onSuccess: clearSession,
-    onError: showErrorToast,
+    // Discards all in-memory state of the session.
+    onSuccess: () => window.location.reload(),
   })
 }

@@ -2,17 +2,29 @@ import { Outlet } from 'react-router'
 
 import { useBoardQuery } from '../api/orders'
 import { Notice } from '../components/notice'
-import { useNewOrderChime } from './chime'
+import { useAudioActivation } from './audio'
 import { useShell } from './shell-context'
 import { SideNavigation } from './side-navigation'
+import {
+  useCancellationWarning,
+  useDisconnectionWarning,
+  useNewOrderChime,
+} from './sounds'
 import { useLiveConnection } from './use-live-connection'
 
 export function AppLayout() {
-  const { isOffline } = useLiveConnection()
-  // Baristas also work on other pages, so the chime belongs to the layout.
-  const { data: orders = [] } = useBoardQuery(useShell().location?.id)
+  const connection = useLiveConnection()
+  const { data: orders = [], isRefetchError } = useBoardQuery(
+    useShell().location?.id,
+  )
+  const isOffline = connection.isOffline || isRefetchError
   const newOrderCount = orders.filter(({ status }) => status === 'paid').length
+
+  // Baristas also work on other pages, so the sounds belong to the layout.
+  useAudioActivation()
   useNewOrderChime(newOrderCount)
+  useCancellationWarning(orders)
+  useDisconnectionWarning(isOffline)
 
   return (
     <div className="fixed inset-0 flex">

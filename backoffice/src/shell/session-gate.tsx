@@ -1,4 +1,5 @@
 import type { StaffAccount } from '@second-steep/domain/contracts/staff/account'
+import { useState } from 'react'
 
 import { useCafeQuery } from '../api/cafe'
 import { useSessionQuery } from '../api/session'
@@ -7,14 +8,28 @@ import { SignInPage } from '../features/sign-in/sign-in-page'
 import { AppLayout } from './app-layout'
 import { usePreferences } from './preferences.store'
 import { ShellContext } from './shell-context'
+import { useDisconnectionWarning } from './sounds'
 import { Splash } from './splash'
 
 export function SessionGate() {
+  const sessionQuery = useSessionQuery()
+  const isSignedIn = Boolean(sessionQuery.data?.staff)
+  const [wasSignedIn, setWasSignedIn] = useState(false)
+  if (isSignedIn && !wasSignedIn) setWasSignedIn(true)
+
+  // Signing out reloads the page, so only the server can cause this state.
+  const isSessionRevoked = wasSignedIn && !isSignedIn
+  useDisconnectionWarning(isSessionRevoked)
+
   return (
     <div className="grid min-h-dvh place-items-center">
-      <QueryView query={useSessionQuery()} skeleton={<Splash />}>
+      <QueryView query={sessionQuery} skeleton={<Splash />}>
         {({ staff }) =>
-          staff ? <SignedInShell staff={staff} /> : <SignInPage />
+          staff ? (
+            <SignedInShell staff={staff} />
+          ) : (
+            <SignInPage isSessionRevoked={isSessionRevoked} />
+          )
         }
       </QueryView>
     </div>

@@ -1,4 +1,5 @@
 import { cx } from 'class-variance-authority'
+import { useState } from 'react'
 import {
   IoBarChartOutline,
   IoBarcodeOutline,
@@ -15,6 +16,7 @@ import { useFailedRefundCount } from '../api/orders'
 import { useSignOut } from '../api/session'
 import { Avatar } from '../components/avatar'
 import { BrandMark } from '../components/brand-mark'
+import { ConfirmDialog } from '../components/confirm-dialog'
 import { ROLE_NAMES } from '../lib/labels'
 import { useShell } from './shell-context'
 
@@ -61,6 +63,7 @@ function CountBadge({ count, label, className }: CountBadgeProps) {
 export function SideNavigation({ newOrderCount }: { newOrderCount: number }) {
   const { staff, isOwner } = useShell()
   const signOut = useSignOut()
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false)
   const failedRefundCount = useFailedRefundCount()
 
   return (
@@ -110,13 +113,23 @@ export function SideNavigation({ newOrderCount }: { newOrderCount: number }) {
       </div>
       <button
         type="button"
-        disabled={signOut.isPending}
-        onClick={() => signOut.mutate()}
+        onClick={() => setIsConfirmingSignOut(true)}
         className={ITEM_CLASSES}
       >
         <IoLogOutOutline aria-hidden size={22} />
         Sign out
       </button>
+      {isConfirmingSignOut && (
+        <ConfirmDialog
+          title="Sign out?"
+          description="This device won't show new orders or chime until someone signs in."
+          confirmLabel="Sign out"
+          cancelLabel="Stay signed in"
+          isDestructive
+          onConfirm={() => signOut.mutateAsync()}
+          onClose={() => setIsConfirmingSignOut(false)}
+        />
+      )}
     </aside>
   )
 }

@@ -11,7 +11,12 @@ async function signIn(page, { email, password }) {
 
 async function signOut(page) {
   await page.getByRole('button', { name: 'Sign out' }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click()
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible()
+  await expect(page.getByText("You've been signed out")).toBeHidden()
 }
 
 function getBaristaRow(page) {

@@ -6,13 +6,22 @@ import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty-state'
 import { Page } from '../../components/page'
 import { LocationPicker } from '../../shell/location-picker'
+import { SoundButton } from '../../shell/sound-button'
 import { MemberPanel, MemberPanelSkeleton } from './member-panel'
 import { ScanForm } from './scan-form'
 
 export function CounterPage() {
   const lookup = useMemberLookup()
   return (
-    <Page title="Counter" actions={<LocationPicker />}>
+    <Page
+      title="Counter"
+      actions={
+        <>
+          <SoundButton />
+          <LocationPicker />
+        </>
+      }
+    >
       <ScanForm onSubmit={lookup.mutate} />
       {lookup.isIdle && (
         <EmptyState

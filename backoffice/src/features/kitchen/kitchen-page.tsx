@@ -10,13 +10,11 @@ import { Switch } from '../../components/switch'
 import { LocationPicker } from '../../shell/location-picker'
 import { NoLocation } from '../../shell/no-location'
 import { useShell } from '../../shell/shell-context'
+import { SoundButton } from '../../shell/sound-button'
 import { Board, BoardSkeleton } from './board'
-import { SoundButton } from './sound-button'
-import { useWakeLock } from './use-wake-lock'
 
 export function KitchenPage() {
   const { location } = useShell()
-  useWakeLock()
   if (location) return <LocationKitchen location={location} />
   return (
     <Page title="Kitchen">

@@ -1,10 +1,11 @@
+import { useState } from 'react'
 import { useNavigate, useParams } from 'react-router'
 
 import { useStaffMenuQuery } from '../../api/menu'
 import { Page } from '../../components/page'
 import { Pills } from '../../components/pills'
 import { QueryView } from '../../components/query-view'
-import { LocationPicker } from '../../shell/location-picker'
+import { LocationSelect } from '../../shell/location-picker'
 import { NoLocation } from '../../shell/no-location'
 import { useShell } from '../../shell/shell-context'
 import { ArchiveSection } from './archive-section'
@@ -29,7 +30,11 @@ const OWNER_SECTIONS = [
 ]
 
 export function MenuPage() {
-  const { isOwner, location } = useShell()
+  const { isOwner, locations, location: deviceLocation } = useShell()
+  // Page state: changing the device's location would silence its own kitchen.
+  const [locationId, setLocationId] = useState<string>()
+  const location =
+    locations.find(({ id }) => id === locationId) ?? deviceLocation
   const menuQuery = useStaffMenuQuery()
   const navigate = useNavigate()
   const sectionPath = useParams()['*']
@@ -55,7 +60,11 @@ export function MenuPage() {
           ? `Switch off what has sold out at ${location.name}. Customers see it at once.`
           : 'Changes here apply to every location.'
       }
-      actions={isStockSection && <LocationPicker />}
+      actions={
+        isStockSection && (
+          <LocationSelect value={location.id} onChange={setLocationId} />
+        )
+      }
     >
       <Pills
         label="Menu sections"

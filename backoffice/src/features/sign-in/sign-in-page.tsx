@@ -9,7 +9,11 @@ import { TextField } from '../../components/fields'
 import { Notice } from '../../components/notice'
 import { createSubmitHandler } from '../../lib/form-submit'
 
-export function SignInPage() {
+export function SignInPage({
+  isSessionRevoked,
+}: {
+  isSessionRevoked: boolean
+}) {
   return (
     <main className="grid min-h-dvh w-full gap-3 p-3 md:grid-cols-2">
       <title>Sign in · Second Steep</title>
@@ -25,7 +29,14 @@ export function SignInPage() {
         </div>
       </div>
       <div className="grid place-items-center rounded-feature bg-card p-8">
-        <SignInForm />
+        <div className="flex w-full max-w-sm flex-col gap-6">
+          {isSessionRevoked && (
+            <Notice tone="danger" title="You've been signed out">
+              New orders can't reach this screen until someone signs in.
+            </Notice>
+          )}
+          <SignInForm />
+        </div>
       </div>
     </main>
   )
@@ -43,7 +54,7 @@ function SignInForm() {
     <form
       noValidate
       onSubmit={createSubmitHandler(form, signIn.mutateAsync)}
-      className="flex w-full max-w-sm flex-col gap-4"
+      className="flex flex-col gap-4"
     >
       <div className="mb-2">
         <h1 className="text-2xl font-bold">Sign in</h1>

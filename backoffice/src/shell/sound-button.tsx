@@ -1,14 +1,11 @@
 import { IoVolumeHighOutline, IoVolumeMuteOutline } from 'react-icons/io5'
 
-import { Button } from '../../components/button'
-import { useIsAudioBlocked } from '../../shell/chime'
-import { usePreferences } from '../../shell/preferences.store'
+import { Button } from '../components/button'
+import { useIsAudible } from './audio'
+import { usePreferences } from './preferences.store'
 
 export function SoundButton() {
-  const isSoundOn = usePreferences((preferences) => preferences.isSoundOn)
-  const isAudioBlocked = useIsAudioBlocked()
-  const isAudible = isSoundOn && !isAudioBlocked
-
+  const isAudible = useIsAudible()
   return (
     <Button
       variant={isAudible ? 'surface' : 'danger'}

@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { Outlet } from 'react-router'
 
 /** Resolves to null when the browser refuses, as in low-power mode. */
 function requestWakeLock(): Promise<WakeLockSentinel | null> {
@@ -6,7 +7,7 @@ function requestWakeLock(): Promise<WakeLockSentinel | null> {
 }
 
 /** Keeps the screen on, because a sleeping tablet receives no orders. */
-export function useWakeLock(): void {
+export function WakeLockLayout() {
   useEffect(() => {
     // The API exists only in a secure context.
     if (!('wakeLock' in navigator)) return
@@ -21,4 +22,6 @@ export function useWakeLock(): void {
       void wakeLock.then((sentinel) => sentinel?.release())
     }
   }, [])
+
+  return <Outlet />
 }
