@@ -75,6 +75,14 @@ test('the selected location survives a reload', async () => {
   await expect(picker).toHaveValue(locationId)
 })
 
+test('a portrait tablet shows all three columns', async () => {
+  await kitchen.setViewportSize({ width: 768, height: 1024 })
+
+  for (const title of ['New', 'Preparing', 'Ready']) {
+    await expect(getColumn(kitchen, title)).toBeInViewport({ ratio: 1 })
+  }
+})
+
 test.describe('with one new order', () => {
   let order
   let ticket
@@ -148,7 +156,7 @@ test.describe('with one new order', () => {
 
   test("the member's cancellation shows until it is dismissed", async () => {
     await member.post(`/orders/${order.id}/cancel`)
-    await expect(ticket).toContainText("Don't make this order")
+    await expect(ticket).toContainText(/Latte.*Don't make this order/)
     await ticket.getByRole('button', { name: 'Dismiss' }).click()
     await expect(ticket).toBeHidden()
   })

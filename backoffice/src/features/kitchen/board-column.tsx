@@ -15,6 +15,7 @@ interface BoardColumnProps {
   title: string
   icon: IconType
   emptyText: string
+  className?: string
   orders: StaffOrder[]
   onOpenDialog: (dialog: TicketDialog) => void
 }
@@ -23,6 +24,7 @@ export function BoardColumn({
   title,
   icon: Icon,
   emptyText,
+  className,
   orders,
   onOpenDialog,
 }: BoardColumnProps) {
@@ -33,7 +35,10 @@ export function BoardColumn({
   const settledIds = settledLayout.split(',')
 
   return (
-    <section aria-label={title} className="flex min-h-0 flex-col">
+    <section
+      aria-label={title}
+      className={cx('flex min-h-0 flex-col', className)}
+    >
       <h2 className="flex items-center gap-2 px-1 pb-3 text-lg font-semibold">
         {title}
         <span className="min-w-7 rounded-full bg-card px-2 text-center text-sm leading-7 text-muted">

@@ -23,6 +23,8 @@ const COLUMNS = [
     title: 'Preparing',
     icon: IoTimerOutline,
     emptyText: 'Set a prep time to start an order.',
+    // A portrait tablet fits two columns, so Ready wraps to below New.
+    className: 'sm:max-lg:row-span-2',
   },
   {
     title: 'Ready',
@@ -50,7 +52,7 @@ export function Board({ orders }: { orders: StaffOrder[] }) {
     .sort((a, b) => a.enteredAt.localeCompare(b.enteredAt))
 
   return (
-    <div className="grid min-h-0 flex-1 grid-cols-[repeat(3,minmax(280px,1fr))] gap-3 overflow-x-auto xl:gap-4">
+    <div className="grid flex-1 grid-cols-1 gap-3 sm:min-h-0 sm:grid-cols-2 sm:grid-rows-[3fr_2fr] lg:grid-cols-3 lg:grid-rows-1 xl:gap-4">
       {COLUMNS.map((columnProps) => (
         <BoardColumn
           key={columnProps.title}
@@ -78,7 +80,7 @@ export function Board({ orders }: { orders: StaffOrder[] }) {
 
 export function BoardSkeleton() {
   return (
-    <div className="grid grid-cols-3 gap-3 xl:gap-4">
+    <div className="grid gap-3 sm:grid-cols-2 lg:grid-cols-3 xl:gap-4">
       {COLUMNS.map(({ title }) => (
         <div key={title} className="flex flex-col gap-3">
           <Skeleton className="h-7 w-28" />

@@ -3,6 +3,7 @@ import { IoCloseCircle } from 'react-icons/io5'
 
 import { Badge } from '../../components/badge'
 import { Button } from '../../components/button'
+import { formatLineNames } from '../../lib/labels'
 import { dismissOrder } from './dismissed-orders.store'
 
 export function CancelledTicket({ order }: { order: StaffOrder }) {
@@ -20,6 +21,9 @@ export function CancelledTicket({ order }: { order: StaffOrder }) {
           Cancelled
         </Badge>
       </div>
+      <p className="break-words text-base font-medium line-through">
+        {formatLineNames(order)}
+      </p>
       <div className="flex items-center gap-3">
         <p role="alert" className="min-w-0 flex-1 break-words text-sm">
           <strong className="block">Don't make this order</strong>
