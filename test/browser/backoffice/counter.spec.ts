@@ -96,3 +96,16 @@ test('an owner can take coins away, with a reason', async () => {
   await counter.keyboard.press('Enter')
   await expect(getMemberCard()).toContainText('100 coins')
 })
+
+test("All their orders lists only the member's", async ({ cafe }) => {
+  await cafe.placeOrder(member, [{ name: 'Latte' }])
+  await scanBarcode(member.memberCode)
+  await counter.getByRole('button', { name: 'All their orders' }).click()
+
+  await expect(
+    counter.getByRole('button', { name: 'Only Priya' }),
+  ).toBeVisible()
+  await expect(counter.getByRole('button', { name: 'Open order' })).toHaveCount(
+    1,
+  )
+})

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+
 import { MAX_PICTURE_BYTES } from '@second-steep/domain/contracts/staff/picture'
 
 import { getButton } from '../support/app-actions'
@@ -121,6 +123,32 @@ test('a save that fails offline can be repeated', async ({
   await cafe.setFault('none')
   await saveForm(form)
   expect(await cafe.findItem('Flat White')).toBeDefined()
+})
+
+test('a dropped photo replaces the saved one', async ({
+  cafe,
+  openBackOffice,
+}) => {
+  const { imageUrl } = await cafe.findItem('Latte')
+  const form = await openLatteForm(openBackOffice)
+  const dataTransfer = await form.page().evaluateHandle(
+    (bytes) => {
+      const transfer = new DataTransfer()
+      transfer.items.add(
+        new File([Uint8Array.from(bytes)], 'mocha.webp', {
+          type: 'image/webp',
+        }),
+      )
+      return transfer
+    },
+    [...(await readFile('dev/demo/pictures/mocha.webp'))],
+  )
+  await form.getByRole('img').dispatchEvent('drop', { dataTransfer })
+  await saveForm(form)
+
+  const { imageUrl: newImageUrl } = await cafe.findItem('Latte')
+  expect(newImageUrl).toContain('/pictures/')
+  expect(newImageUrl).not.toBe(imageUrl)
 })
 
 test('the owner removes a photo', async ({ cafe, openBackOffice }) => {

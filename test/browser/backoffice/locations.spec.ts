@@ -86,7 +86,7 @@ test('the owner pauses ordering from a location card', async ({
 }) => {
   const page = await openBackOffice('owner', 'locations')
   const card = page.getByRole('region', { name: 'Alder Street' })
-  await card.getByRole('switch', { name: 'Accept orders' }).click()
+  await card.getByRole('switch', { name: 'Taking orders' }).click()
 
   await expect(card).toContainText('Ordering is paused')
 })

@@ -37,7 +37,7 @@ function StatusRow({ location }: { location: CafeLocation }) {
         <Badge tone="danger">Ordering is paused</Badge>
       )}
       <Switch
-        label="Accept orders"
+        label="Taking orders"
         checked={location.accepting}
         onChange={setAccepting.mutate}
       />

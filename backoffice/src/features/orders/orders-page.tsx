@@ -1,6 +1,5 @@
 import type { OrderSearch } from '@second-steep/domain/contracts/staff/order-search'
 import { useState } from 'react'
-import { IoClose } from 'react-icons/io5'
 import { useSearchParams } from 'react-router'
 import { useDebounce } from 'use-debounce'
 
@@ -13,6 +12,7 @@ import { Pills } from '../../components/pills'
 import { SearchField } from '../../components/search-field'
 import { formatCount } from '../../lib/labels'
 import { LocationSelect } from '../../shell/location-picker'
+import { MemberFilter } from './member-filter'
 import { OrderResults } from './order-results'
 
 const TYPING_DEBOUNCE_MS = 250
@@ -80,13 +80,10 @@ export function OrdersPage() {
           onChange={setFilter}
         />
         {memberId && (
-          <Button
-            variant="brand"
-            icon={IoClose}
-            onClick={() => setSearchParams({})}
-          >
-            One member
-          </Button>
+          <MemberFilter
+            memberId={memberId}
+            onClear={() => setSearchParams({})}
+          />
         )}
       </div>
       {failedRefundCount > 0 && (
