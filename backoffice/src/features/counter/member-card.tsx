@@ -3,8 +3,8 @@ import type { CounterMember } from '@second-steep/domain/contracts/staff/counter
 import { formatInteger } from '@second-steep/domain/money'
 import { IoClose } from 'react-icons/io5'
 
-import { BrandMark } from '../../components/brand-mark'
 import { IconButton } from '../../components/button'
+import { CoinAmount } from '../../components/coin-amount'
 
 export function MemberCard({
   member,
@@ -36,13 +36,7 @@ export function MemberCard({
         />
       </div>
       <div className="mt-4 flex flex-wrap items-center gap-3 border-t border-matcha-fill pt-4">
-        <BrandMark size={40} />
-        <p className="flex-1 text-[40px] font-bold leading-none">
-          {formatInteger(member.coinBalance)}{' '}
-          <span className="text-base font-normal text-on-matcha-muted">
-            coins
-          </span>
-        </p>
+        <CoinAmount coins={member.coinBalance} />
         <div className="text-right">
           <p className="font-semibold text-on-matcha-accent">
             {TIER_NAMES[member.tier]}

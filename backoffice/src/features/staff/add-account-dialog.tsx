@@ -6,7 +6,7 @@ import {
 import { useForm, useWatch } from 'react-hook-form'
 
 import { useAddStaffAccount } from '../../api/staff'
-import { Choice, ChoiceGroup } from '../../components/choices'
+import { ChoiceList } from '../../components/choice-list'
 import { TextField } from '../../components/fields'
 import { FormDialog } from '../../components/form-dialog'
 import { ROLE_NAMES } from '../../lib/labels'
@@ -42,17 +42,13 @@ export function AddAccountDialog({ onClose }: { onClose: () => void }) {
         error={errors.email?.message}
         {...form.register('email')}
       />
-      <ChoiceGroup label="Role" hint={ROLE_DESCRIPTIONS[selectedRole]}>
-        {Object.entries(ROLE_NAMES).map(([role, roleName]) => (
-          <Choice
-            key={role}
-            type="radio"
-            label={roleName}
-            value={role}
-            {...form.register('role')}
-          />
-        ))}
-      </ChoiceGroup>
+      <ChoiceList
+        label="Role"
+        type="radio"
+        hint={ROLE_DESCRIPTIONS[selectedRole]}
+        choices={ROLE_NAMES}
+        registration={form.register('role')}
+      />
       <NewPasswordField
         error={errors.password?.message}
         {...form.register('password')}

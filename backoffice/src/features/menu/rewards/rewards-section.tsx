@@ -3,11 +3,11 @@ import type {
   StaffReward,
 } from '@second-steep/domain/contracts/staff/catalog'
 import { listActiveItems } from '@second-steep/domain/location-menu'
-import { formatCents, formatInteger } from '@second-steep/domain/money'
+import { formatCents } from '@second-steep/domain/money'
 
-import { BrandMark } from '../../../components/brand-mark'
 import { Button } from '../../../components/button'
 import { Card } from '../../../components/card'
+import { CoinAmount } from '../../../components/coin-amount'
 import { formatCount } from '../../../lib/labels'
 import { useRecordEditor } from '../../../lib/use-record-editor'
 import { ItemPictureStrip } from '../item-picture'
@@ -40,15 +40,7 @@ function RewardCard({ reward, items, onEdit }: RewardCardProps) {
       }
     >
       <div className="rounded-feature bg-matcha p-5 text-on-matcha">
-        <p className="flex items-center gap-3">
-          <BrandMark size={40} />
-          <span className="text-[40px] font-bold leading-none">
-            {formatInteger(reward.costCoins)}{' '}
-            <span className="text-base font-normal text-on-matcha-muted">
-              coins
-            </span>
-          </span>
-        </p>
+        <CoinAmount coins={reward.costCoins} />
         <p className="mt-3 text-sm text-on-matcha-muted">
           {describeRequiredSpending(reward.costCoins)}
         </p>
