@@ -9,6 +9,7 @@ import { startDevServer } from '../../dev/server/start-dev-server'
 import { createApiClient } from '../support/api-client'
 import { getBalance, signIn } from '../support/membership'
 import { createDeployment } from '../support/release/deployment'
+import { signInAsStaff } from '../support/staff-sign-in'
 import { createPhone } from '../support/test-accounts'
 import {
   createCardPayment,
@@ -33,10 +34,7 @@ async function createFirstOwner(deployment, server) {
   ])
   script.stdin.end(`${credentials.password}\n`)
   await script.exit
-  const { headers } = await server.guest.post('/staff/session', credentials)
-  return createApiClient(server.url, {
-    cookie: headers['set-cookie'].split(';')[0],
-  })
+  return signInAsStaff(server, credentials)
 }
 
 async function readMemberData(member) {

@@ -4,13 +4,13 @@ import {
   getVisibleText,
   openTab,
 } from '../browser/support/app-actions'
+import { markSoldOut } from '../browser/support/catalog-edits'
 import { test } from '../browser/support/fixtures'
 import {
   getHistoryCards,
-  markSoldOut,
-  placeCompletedOrder,
   reorderNewestOrder,
 } from '../browser/support/history-actions'
+import { placeCompletedOrder } from '../browser/support/order-actions'
 import { captureApp } from './capture'
 
 test('history of a regular', async ({ page, cafe, openApp }) => {
@@ -77,7 +77,7 @@ test('receipt and reorder', async ({ page, cafe, openApp }) => {
   await getVisibleText(page, 'Completed').last().scrollIntoViewIfNeeded()
   await captureApp(page, 'receipt-timeline')
 
-  await markSoldOut(cafe, order, 'options', order.lines[0].optionIds[0])
+  await markSoldOut(cafe, 'Ube Matcha', 'Oat milk')
   await cafe.owner.patch(`/staff/items/${order.lines[2].itemId}`, {
     priceCents: 650,
   })

@@ -1,10 +1,8 @@
 import { MEMBER_LOGINS } from '../../dev/demo/logins'
 import { getButton, getVisibleText } from '../browser/support/app-actions'
 import { expect, test } from '../browser/support/fixtures'
-import {
-  advanceOrderToReady,
-  getBalance,
-} from '../browser/support/reward-actions'
+import { advanceOrderToReady } from '../browser/support/order-actions'
+import { getBalance } from '../browser/support/reward-actions'
 import { captureApp } from './capture'
 
 test('Home for a guest', async ({ page, openApp }) => {

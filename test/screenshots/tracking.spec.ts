@@ -1,6 +1,7 @@
 import { getButton, getVisibleText } from '../browser/support/app-actions'
 import { getHeading } from '../browser/support/checkout-actions'
 import { test } from '../browser/support/checkout-fixtures'
+import { prepareOrder } from '../browser/support/order-actions'
 import { captureApp } from './capture'
 
 const ORDER = {
@@ -23,7 +24,7 @@ test('tracking from paid to ready', async ({
   const order = await openTracking(ORDER)
   await captureApp(page, 'tracking-paid')
 
-  await cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 8 })
+  await prepareOrder(cafe, order, 8)
   cafe.standIns.clock.advanceTime(95_000)
   await getButton(page, 'Notify me').click()
   await captureApp(page, 'tracking-preparing')
@@ -40,9 +41,7 @@ test('tracking from paid to ready', async ({
   await getHeading(page, 'Ready').waitFor()
   await captureApp(page, 'tracking-ready')
 
-  await cafe.owner.post(`/staff/orders/${nextOrder.id}/prepare`, {
-    prepMinutes: 5,
-  })
+  await prepareOrder(cafe, nextOrder, 5)
   await cafe.placeOrder(member, [{ name: 'Tiramisu' }])
   await getButton(page, 'Back').click()
   await page.getByRole('timer').waitFor()

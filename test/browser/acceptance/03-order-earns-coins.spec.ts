@@ -1,6 +1,7 @@
 import { getButton } from '../support/app-actions'
 import { expect, test } from '../support/fixtures'
-import { advanceOrderToReady, getBalance } from '../support/reward-actions'
+import { advanceOrderToReady } from '../support/order-actions'
+import { getBalance } from '../support/reward-actions'
 
 test('a $12.40 order at Sprout adds 124 coins and a ledger entry once it is ready', async ({
   page,

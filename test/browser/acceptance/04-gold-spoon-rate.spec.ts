@@ -1,9 +1,6 @@
 import { expect, test } from '../support/fixtures'
-import {
-  advanceOrderToReady,
-  getBalance,
-  getTierBadge,
-} from '../support/reward-actions'
+import { advanceOrderToReady } from '../support/order-actions'
+import { getBalance, getTierBadge } from '../support/reward-actions'
 
 test('a $10.00 order at Gold Spoon earns 150 coins once it is ready', async ({
   page,

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures'
-import { advanceOrderToReady, getTierBadge } from '../support/reward-actions'
+import { advanceOrderToReady } from '../support/order-actions'
+import { getTierBadge } from '../support/reward-actions'
 
 test('earning 20 at a lifetime total of 990 changes the badge to Whisk', async ({
   page,

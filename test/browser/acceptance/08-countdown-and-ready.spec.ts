@@ -9,7 +9,7 @@ import { test } from '../support/checkout-fixtures'
 import { expect } from '../support/fixtures'
 import { markReady, setPrepTime } from '../support/kitchen-actions'
 
-test('8. tracking counts down from 8 minutes, then a push announces Ready', async ({
+test('tracking counts down from 8 minutes, then a push announces Ready', async ({
   member,
   openBackOffice,
   openCheckout,

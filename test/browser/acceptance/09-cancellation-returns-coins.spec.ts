@@ -13,7 +13,7 @@ import { test } from '../support/checkout-fixtures'
 import { expect } from '../support/fixtures'
 import { cancelOrder } from '../support/kitchen-actions'
 
-test('9. cancelling an order with a drink reward sends a push and returns 100 coins', async ({
+test('cancelling an order with a drink reward sends a push and returns 100 coins', async ({
   member,
   openBackOffice,
   openCheckout,

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures'
+import { advanceOrderToReady } from '../support/order-actions'
 
 let member
 let counter
@@ -82,8 +83,7 @@ test('the next member can be scanned straight after a purchase', async ({
 test('a ready order can be handed over', async ({ cafe }) => {
   const order = await cafe.placeOrder(member, [{ name: 'Latte' }])
   await scanBarcode(member.memberCode)
-  await cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 3 })
-  await cafe.owner.post(`/staff/orders/${order.id}/ready`)
+  await advanceOrderToReady(cafe, order)
   await counter.getByRole('button', { name: 'Hand over' }).click()
   await expect(counter.getByText('Nothing is being made')).toBeVisible()
 })

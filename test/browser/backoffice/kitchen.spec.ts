@@ -7,6 +7,7 @@ import {
   markReady,
   setPrepTime,
 } from '../support/kitchen-actions'
+import { prepareOrder } from '../support/order-actions'
 
 const MINUTE_MS = 60_000
 let member
@@ -164,9 +165,7 @@ test.describe('with one new order', () => {
   test('the second device to accept it is told so', async ({ cafe }) => {
     await ticket.getByRole('button', { name: 'Another time' }).click()
     await kitchen.getByLabel('Minutes from now').fill('25')
-    await cafe.owner.post(`/staff/orders/${order.id}/prepare`, {
-      prepMinutes: 3,
-    })
+    await prepareOrder(cafe, order, 3)
     await kitchen.getByRole('button', { name: 'Set time' }).click()
 
     await expect(kitchen.getByRole('dialog').getByRole('alert')).toContainText(

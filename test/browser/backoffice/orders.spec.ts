@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures'
+import { advanceOrderToReady } from '../support/order-actions'
 
 let order
 
@@ -8,8 +9,7 @@ test.beforeEach(async ({ cafe }) => {
   order = await cafe.placeOrder(member, [{ name: 'Tiramisu' }], {
     tipCents: 100,
   })
-  await cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 3 })
-  await cafe.owner.post(`/staff/orders/${order.id}/ready`)
+  await advanceOrderToReady(cafe, order)
 })
 
 async function openReceipt(page) {

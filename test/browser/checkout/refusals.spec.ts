@@ -1,4 +1,5 @@
 import { getButton, getVisibleText } from '../support/app-actions'
+import { markSoldOut } from '../support/catalog-edits'
 import {
   confirmPayment,
   expectOrderPlaced,
@@ -61,13 +62,9 @@ test('an item that sells out during payment is named, and leads to the bag', asy
   openCheckout,
   page,
 }) => {
-  const item = await cafe.findItem('Latte')
-  const location = await cafe.findLocation()
   await openCheckout()
   const sheet = await openCardSheet(page)
-  await cafe.owner.put(`/staff/locations/${location.id}/items/${item.id}`, {
-    available: false,
-  })
+  await markSoldOut(cafe, 'Latte')
   await confirmPayment(sheet)
 
   await expect(page.getByRole('alert')).toContainText('Latte is sold out.')

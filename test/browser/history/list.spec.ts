@@ -7,6 +7,7 @@ import {
 } from '../support/app-actions'
 import { expect, test } from '../support/fixtures'
 import { getHistoryCards } from '../support/history-actions'
+import { prepareOrder } from '../support/order-actions'
 
 test.describe('a member with two pages of orders', () => {
   let sam
@@ -84,9 +85,7 @@ test.describe('an order in progress', () => {
   })
 
   test('shows its live status', async ({ page, cafe }) => {
-    await cafe.owner.post(`/staff/orders/${order.id}/prepare`, {
-      prepMinutes: 5,
-    })
+    await prepareOrder(cafe, order, 5)
     await expect(getHistoryCards(page)).toContainText('Preparing')
   })
 

@@ -1,9 +1,7 @@
 import { getButton, getVisibleText } from '../support/app-actions'
 import { expect, test } from '../support/fixtures'
-import {
-  getHistoryCards,
-  placeCompletedOrder,
-} from '../support/history-actions'
+import { getHistoryCards } from '../support/history-actions'
+import { placeCompletedOrder } from '../support/order-actions'
 
 let member
 let order

@@ -5,15 +5,12 @@ import {
   openBag,
   waitUntilCached,
 } from '../support/app-actions'
+import { markSoldOut } from '../support/catalog-edits'
 import { getPayButton, payWithNewCard } from '../support/checkout-actions'
 import { expect, test } from '../support/fixtures'
-import {
-  getHistoryCards,
-  markSoldOut,
-  placeCompletedOrder,
-  reorderNewestOrder,
-} from '../support/history-actions'
+import { getHistoryCards, reorderNewestOrder } from '../support/history-actions'
 import { addItemFromMenu } from '../support/menu-actions'
+import { placeCompletedOrder } from '../support/order-actions'
 
 async function expectBagCount(page, expectedLabel) {
   await getButton(page, 'Back').click()
@@ -78,7 +75,7 @@ test.describe('an order of two oat lattes and a reward', () => {
     page,
     cafe,
   }) => {
-    await markSoldOut(cafe, order, 'options', order.lines[0].optionIds[0])
+    await markSoldOut(cafe, 'Latte', 'Oat milk')
     await reorderNewestOrder(page)
     await getButton(page, 'Choose again: Latte').click()
 
@@ -94,8 +91,7 @@ test.describe('an order of two oat lattes and a reward', () => {
     page,
     cafe,
   }) => {
-    for (const line of order.lines)
-      await markSoldOut(cafe, order, 'items', line.itemId)
+    for (const line of order.lines) await markSoldOut(cafe, line.name)
     await reorderNewestOrder(page)
 
     await expect(getVisibleText(page, "We couldn't add anything")).toBeVisible()

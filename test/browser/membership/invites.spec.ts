@@ -7,6 +7,7 @@ import {
 import { payWithNewCard } from '../support/checkout-actions'
 import { expect, test } from '../support/fixtures'
 import { addItemFromMenu } from '../support/menu-actions'
+import { advanceOrderToReady } from '../support/order-actions'
 import {
   signInThroughScreen,
   signOutThroughScreen,
@@ -42,9 +43,8 @@ test('a referral runs from the copied link to both bonuses', async ({
   await payWithNewCard(page)
 
   await page.waitForURL('**/track/*')
-  const orderId = page.url().split('/').at(-1)
-  await cafe.owner.post(`/staff/orders/${orderId}/prepare`, { prepMinutes: 3 })
-  await cafe.owner.post(`/staff/orders/${orderId}/ready`)
+  const order = { id: page.url().split('/').at(-1) }
+  await advanceOrderToReady(cafe, order)
 
   // The friend also earns 48 coins for the $4.80 latte.
   await openApp('/menu')

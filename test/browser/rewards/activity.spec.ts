@@ -1,7 +1,8 @@
 import { MEMBER_LOGINS } from '../../../dev/demo/logins'
 import { getButton, getVisibleText, openTab } from '../support/app-actions'
 import { expect, test } from '../support/fixtures'
-import { advanceOrderToReady, getBalance } from '../support/reward-actions'
+import { advanceOrderToReady } from '../support/order-actions'
+import { getBalance } from '../support/reward-actions'
 
 test('pending coins stay apart from the balance until the order is ready', async ({
   page,

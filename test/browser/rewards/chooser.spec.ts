@@ -1,5 +1,6 @@
 import { MEMBER_LOGINS } from '../../../dev/demo/logins'
 import { getButton, openBag } from '../support/app-actions'
+import { markSoldOut } from '../support/catalog-edits'
 import { expect, test } from '../support/fixtures'
 import { getBagLine } from '../support/menu-actions'
 import { getChoiceTile, getRewardCard } from '../support/reward-actions'
@@ -29,13 +30,7 @@ test('a usual item whose milk is sold out opens with no milk chosen', async ({
   page,
   cafe,
 }) => {
-  const location = await cafe.findLocation()
-  const { groups } = await cafe.findItem('Ube Matcha')
-  const oatMilk = groups[0].options.find(({ name }) => name === 'Oat milk')
-  await cafe.owner.put(
-    `/staff/locations/${location.id}/options/${oatMilk.id}`,
-    { available: false },
-  )
+  await markSoldOut(cafe, 'Ube Matcha', 'Oat milk')
   await expect(getChoiceTile(page, 'Ube Matcha')).toContainText(
     'Choose your options',
   )

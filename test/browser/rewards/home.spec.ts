@@ -2,8 +2,8 @@ import { MEMBER_LOGINS } from '../../../dev/demo/logins'
 import { getButton, getVisibleText, openTab } from '../support/app-actions'
 import { expect, test } from '../support/fixtures'
 import { getMenuRow, getSearchField } from '../support/menu-actions'
+import { advanceOrderToReady } from '../support/order-actions'
 import {
-  advanceOrderToReady,
   createOverdrawnMember,
   getBalance,
   getRewardCard,

@@ -1,17 +1,13 @@
-import { expect } from '@playwright/test'
-
-function expectSuccess(response) {
-  expect(response.status, JSON.stringify(response.body)).toBeLessThan(300)
-}
+import { getSuccessBody } from '../../support/test-cafe'
 
 export async function updateItem(cafe, itemName, changes) {
   const item = await cafe.findItem(itemName)
-  expectSuccess(await cafe.owner.patch(`/staff/items/${item.id}`, changes))
+  getSuccessBody(await cafe.owner.patch(`/staff/items/${item.id}`, changes))
 }
 
 export async function updateLocation(cafe, changes, locationName?) {
   const location = await cafe.findLocation(locationName)
-  expectSuccess(
+  getSuccessBody(
     await cafe.owner.patch(`/staff/locations/${location.id}`, changes),
   )
 }
@@ -24,7 +20,7 @@ export async function markSoldOut(cafe, itemName, optionName?) {
     .flatMap(({ options }) => options)
     .find(({ name }) => name === optionName)
   const path = optionName ? `options/${option.id}` : `items/${item.id}`
-  expectSuccess(
+  getSuccessBody(
     await cafe.owner.put(`/staff/locations/${location.id}/${path}`, {
       available: false,
     }),
@@ -34,7 +30,7 @@ export async function markSoldOut(cafe, itemName, optionName?) {
 export async function setDrinkRewardCost(cafe, costCoins) {
   const { body: rewards } = await cafe.guest.get('/rewards')
   const reward = rewards.find(({ rewardClass }) => rewardClass === 'drink')
-  expectSuccess(
+  getSuccessBody(
     await cafe.owner.put(`/staff/rewards/${reward.id}`, { costCoins }),
   )
 }

@@ -1,14 +1,32 @@
-import { randomUUID } from 'node:crypto'
-
 import { expect } from '@playwright/test'
 import { buildMenuIndex } from '@second-steep/domain/menu-index'
 import { calculateOrderTotals, priceLine } from '@second-steep/domain/pricing'
 import { calculateCoinsSpent } from '@second-steep/domain/rewards'
 
+import { DEMO_TIME_ZONE } from '../../../dev/demo/locations'
 import { startDevServer } from '../../../dev/server/start-dev-server'
+import {
+  addMilliseconds,
+  getLocalDate,
+  MINUTE_MS,
+} from '../../../server/src/time'
 import { createApiClient } from '../../support/api-client'
+import { requestCode, verifyCode } from '../../support/membership'
 import { createMember, createStaff } from '../../support/test-accounts'
+import { createCardPayment, submitOrder } from '../../support/test-cafe'
 import { createTestDatabase } from '../../support/test-database'
+
+const MAX_TEST_DURATION_MS = 6 * MINUTE_MS
+
+/** Order numbers and daily limits restart at midnight, so no test may span it. */
+function skipImminentMidnight(clock) {
+  const startTime = clock.now()
+  const endTime = addMilliseconds(startTime, MAX_TEST_DURATION_MS)
+  const isSameDay = getLocalDate(startTime, DEMO_TIME_ZONE).equals(
+    getLocalDate(endTime, DEMO_TIME_ZONE),
+  )
+  if (!isSameDay) clock.setTime(endTime)
+}
 
 /** Resolves option names; a required group without one takes its default. */
 function selectOptionIds(entry, optionNames) {
@@ -31,6 +49,7 @@ export async function startDemoCafe() {
     backOfficeDirectory: process.env.TEST_BACK_OFFICE_DIRECTORY,
     environment: { DATABASE_POOL_SIZE: '6', LOG_LEVEL: 'error' },
   })
+  skipImminentMidnight(server.standIns.clock)
   const guest = createApiClient(server.apiUrl)
   const devConsole = createApiClient(server.consoleUrl)
 
@@ -79,34 +98,24 @@ export async function startDemoCafe() {
     )
     const totals = calculateOrderTotals(pricedLines, location.taxRate, tipCents)
 
-    const response = await member.post(
-      '/orders',
-      {
-        locationId: location.id,
-        mode: 'pickup',
-        lines: selections,
-        tipCents,
-        expectedTotalCents: totals.totalCents,
-        expectedCoinsSpent: calculateCoinsSpent(selections, rewards),
-        payment: { method: 'card', token: `tok_approve_${randomUUID()}` },
-        ...fields,
-      },
-      { 'idempotency-key': randomUUID() },
-    )
+    const response = await submitOrder(member, {
+      locationId: location.id,
+      mode: 'pickup',
+      lines: selections,
+      tipCents,
+      expectedTotalCents: totals.totalCents,
+      expectedCoinsSpent: calculateCoinsSpent(selections, rewards),
+      payment: createCardPayment(),
+      ...fields,
+    })
     expect(response).toMatchObject({ status: 201 })
     return response.body
   }
 
   /** Signs in through the API, and returns that member's client. */
   async function signIn(phone) {
-    await guest.post('/auth/code', { phone })
-    const { body: messages } = await devConsole.get(
-      `/sms?phone=${encodeURIComponent(phone)}`,
-    )
-    const { body } = await guest.post('/auth/verify', {
-      phone,
-      code: messages[0].code,
-    })
+    const code = await requestCode({ guest, sms: server.standIns.sms }, phone)
+    const { body } = await verifyCode({ guest }, phone, code)
     const authorization = `Bearer ${body.token}`
     return {
       ...createApiClient(server.apiUrl, { authorization }),

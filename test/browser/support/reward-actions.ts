@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { getButton } from './app-actions'
+import { advanceOrderToReady } from './order-actions'
 
 /** The balance on Home, Rewards or Coin activity; `coins` is as displayed. */
 export function getBalance(page, coins) {
@@ -34,13 +35,6 @@ export async function leaveChooser(page, buttonName) {
   const dialog = page.getByRole('dialog')
   await getButton(dialog, buttonName).click()
   await expect(dialog).toBeHidden()
-}
-
-/** Credits the order's coins, through the staff API. */
-export async function advanceOrderToReady(cafe, order) {
-  await cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 5 })
-  const response = await cafe.owner.post(`/staff/orders/${order.id}/ready`)
-  expect(response.status).toBe(200)
 }
 
 /** Earns 120, spends 100, then has the 120 reversed: a balance of -100. */

@@ -6,12 +6,15 @@ import {
 } from '../support/checkout-actions'
 import { test } from '../support/checkout-fixtures'
 import { expect } from '../support/fixtures'
+import { advanceOrderToReady } from '../support/order-actions'
 import { denyNotifications } from '../support/push-actions'
-import { signInThroughScreen } from '../support/sign-in-actions'
+import {
+  signInThroughScreen,
+  signOutThroughScreen,
+} from '../support/sign-in-actions'
 
 async function finishOrder(cafe, order) {
-  await cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes: 5 })
-  await cafe.owner.post(`/staff/orders/${order.id}/ready`)
+  await advanceOrderToReady(cafe, order)
   await cafe.devConsole.post('/sweep')
 }
 
@@ -55,8 +58,7 @@ test('a member who signed out offline gets no push once another signs in', async
   await getButton(page, 'Back').click()
   await getButton(page, 'Profile').click()
   await cafe.setFault('offline')
-  await getButton(page, 'Sign out').click()
-  await getButton(page.getByRole('dialog'), 'Sign out').click()
+  await signOutThroughScreen(page)
   await expect(getButton(page, 'Sign out')).toHaveCount(0)
   await cafe.setFault('none')
   await page.goto('/sign-in')

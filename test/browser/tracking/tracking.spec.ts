@@ -2,12 +2,9 @@ import { getButton, getVisibleText } from '../support/app-actions'
 import { getHeading, muteLiveConnection } from '../support/checkout-actions'
 import { test } from '../support/checkout-fixtures'
 import { expect } from '../support/fixtures'
+import { advanceOrderToReady, prepareOrder } from '../support/order-actions'
 
 const HOUR_MS = 3_600_000
-
-function prepareOrder(cafe, order, prepMinutes = 8) {
-  return cafe.owner.post(`/staff/orders/${order.id}/prepare`, { prepMinutes })
-}
 
 test('the countdown is right on a phone whose clock is three hours fast', async ({
   cafe,
@@ -45,8 +42,7 @@ for (const [fulfilment, expectedText] of [
     page,
   }) => {
     const order = await openTracking(fulfilment)
-    await prepareOrder(cafe, order)
-    await cafe.owner.post(`/staff/orders/${order.id}/ready`)
+    await advanceOrderToReady(cafe, order)
 
     await expect(getVisibleText(page, expectedText)).toBeVisible()
   })
