@@ -6,7 +6,7 @@ import globals from 'globals'
 import typescript from 'typescript-eslint'
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.'
-const APP_FILES = ['mobile/**', 'dev/mobile/**']
+const APP_FILES = ['mobile/**', 'dev/mobile/**', 'bench/app/empty-app/**']
 
 const apisMissingFromHermes = [
   { object: 'Intl', property: 'Segmenter' },

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs'
 import { dirname, join, relative, resolve } from 'node:path'
 
+export const MAX_ANDROID_BYTES = 8_000_000
+
 const TOOLING_PATH = /^(dev|test|bench|scripts)\/|^[^/]+\/(test|__tests__)\//
 
 interface ExportMetadata {
@@ -53,4 +55,8 @@ export function measureAndroidExport(exportDirectory: string) {
     bytecodeBytes: getFileSize(bundle),
     assetBytes: assetPaths.reduce((sum, path) => sum + getFileSize(path), 0),
   }
+}
+
+export function formatMegabytes(bytes: number): string {
+  return `${(bytes / 1e6).toFixed(2)} MB`
 }

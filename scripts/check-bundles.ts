@@ -1,9 +1,11 @@
-import { findBundledTooling, measureAndroidExport } from './bundle-checks'
+import {
+  findBundledTooling,
+  formatMegabytes,
+  MAX_ANDROID_BYTES,
+  measureAndroidExport,
+} from './bundle-checks'
 
 const BUILD_DIRECTORIES = ['server/dist', 'backoffice/dist', 'mobile/dist']
-const MAX_ANDROID_BYTES = 8_000_000
-
-const formatMegabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`
 
 for (const directory of BUILD_DIRECTORIES) {
   for (const path of findBundledTooling(process.cwd(), directory)) {

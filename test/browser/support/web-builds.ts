@@ -9,7 +9,7 @@ import { EXPO_ENVIRONMENT } from '../../../dev/expo-environment'
 const runCommand = promisify(execFile)
 
 /** Exports the app's dev entry for the browser, minified. */
-export function exportWebApp(outputDirectory) {
+export function exportWebApp(outputDirectory: string) {
   return runCommand(
     'npx',
     ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
@@ -20,13 +20,13 @@ export function exportWebApp(outputDirectory) {
   )
 }
 
-export function buildBackOffice(outputDirectory) {
+export function buildBackOffice(outputDirectory: string) {
   return runCommand('npx', ['vite', 'build', '--outDir', outputDirectory], {
     cwd: 'backoffice',
   })
 }
 
-export async function serveWebApp(directory) {
+export async function serveWebApp(directory: string) {
   const server = fastify({ forceCloseConnections: true })
   await server.register(fastifyStatic, { root: directory })
   server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'))
