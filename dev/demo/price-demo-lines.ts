@@ -5,7 +5,7 @@ import {
   type PricedLine,
 } from '@second-steep/domain/pricing'
 
-import type { CatalogRecords } from '../../server/src/catalog/load-catalog'
+import type { CatalogRecords } from '../../server/src/catalog-cache/load-catalog'
 import type { DemoLine } from './demo-order'
 import { getRecordByName } from './record-lookup'
 

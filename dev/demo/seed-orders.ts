@@ -1,10 +1,10 @@
 import { getTier } from '@second-steep/domain/coins'
 import type { LedgerReason } from '@second-steep/domain/ledger-reasons'
 
-import { loadCatalog } from '../../server/src/catalog/load-catalog'
+import { loadCatalog } from '../../server/src/catalog-cache/load-catalog'
 import type { Transaction } from '../../server/src/database/database'
+import type { OrderRow } from '../../server/src/database/tables/orders'
 import { postLedgerEntries } from '../../server/src/ledger/post-entries'
-import type { OrderRow } from '../../server/src/orders/tables'
 import { getLocalDate } from '../../server/src/time'
 import { buildOrderRow, type ScheduledOrder } from './build-order-row'
 import { DEMO_TIME_ZONE } from './locations'

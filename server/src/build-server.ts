@@ -5,18 +5,16 @@ import { SERVER_TIME_HEADER } from '@second-steep/domain/live'
 import fastify, { type FastifyBaseLogger } from 'fastify'
 import helmet from 'helmet'
 
-import { registerCafeRoutes } from './cafe/routes'
+import { registerGuards } from './access/guards'
 import type { ServerContext } from './context'
-import { FEATURES } from './features'
 import type { App } from './http/app'
 import { registerBackOffice } from './http/back-office'
 import { registerConnectionDraining } from './http/drain-connections'
 import { handleError, handleNotFound } from './http/error-handler'
-import { registerGuards } from './http/guards'
-import { registerOpenApi } from './http/openapi'
 import { registerValidation } from './http/validation'
-import { registerLiveRoutes } from './live/routes'
 import { RequestLogController } from './logger'
+import { registerOpenApi } from './openapi'
+import { registerRoutes } from './routes'
 
 const BODY_LIMIT_BYTES = 64 * 1024
 const SOCKET_MESSAGE_LIMIT_BYTES = 1024
@@ -83,11 +81,7 @@ export async function buildServer(
   registerGuards(app, context)
   await registerOpenApi(app)
 
-  registerCafeRoutes(app, context)
-  registerLiveRoutes(app, context)
-  for (const registerRoutes of FEATURES.flatMap(({ routes }) => routes)) {
-    await registerRoutes(app, context)
-  }
+  await registerRoutes(app, context)
   if (backOfficeDirectory) await registerBackOffice(app, backOfficeDirectory)
   return app
 }

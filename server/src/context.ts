@@ -1,8 +1,11 @@
 import type { Logger } from 'pino'
 
-import { type CatalogCache, createCatalogCache } from './catalog/catalog-cache'
+import {
+  type CatalogCache,
+  createCatalogCache,
+} from './catalog-cache/catalog-cache'
 import { createDatabase, createPool, type Database } from './database/database'
-import { type LiveListener, startLiveListener } from './live/listener'
+import { type LiveListener, startLiveListener } from './database/live-listener'
 import { guardAdapters } from './services/guard-adapters'
 import type { Services } from './services/services'
 import type { Settings } from './settings'

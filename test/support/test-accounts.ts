@@ -3,9 +3,9 @@ import { randomBytes, randomInt } from 'node:crypto'
 import {
   createSessionToken,
   hashSessionToken,
-} from '../../server/src/http/session-token'
+} from '../../server/src/access/session-token'
+import { STAFF_COOKIE_NAME } from '../../server/src/access/staff-sessions'
 import { postLedgerEntries } from '../../server/src/ledger/post-entries'
-import { STAFF_COOKIE_NAME } from '../../server/src/staff/sessions'
 import { createApiClient } from './api-client'
 
 const AREA_CODES = [303, 312, 404, 503, 512, 602, 617, 702, 801, 919]

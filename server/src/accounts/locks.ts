@@ -1,24 +1,22 @@
-import { sql } from 'kysely'
-
 import type { Transaction } from '../database/database'
+import type { MemberRow, UserRow } from '../database/tables/accounts'
 import { Refusal } from '../http/refusal'
-import { lockAccounts } from '../ledger/post-entries'
-import type { MemberRow } from './tables'
-
-const LOCK_NAMESPACES = { phone: 1, address: 2, pushToken: 3 }
 
 /**
- * Locks a value that may have no row yet, until the transaction ends. Sign-in,
- * gifts and deletion all lock the phone number. Call it before any row lock.
+ * Locks users in id order, so concurrent transfers cannot deadlock. Pass every
+ * user that the transaction changes to its first call.
  */
-export async function acquireAdvisoryLock(
+export function lockAccounts(
   transaction: Transaction,
-  namespace: keyof typeof LOCK_NAMESPACES,
-  value: string,
-): Promise<void> {
-  await sql`
-    select pg_advisory_xact_lock(${LOCK_NAMESPACES[namespace]}, hashtext(${value}))
-  `.execute(transaction)
+  userIds: string[],
+): Promise<UserRow[]> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute()
 }
 
 /**

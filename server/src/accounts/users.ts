@@ -10,7 +10,7 @@ import { foldText } from '@second-steep/domain/text'
 import type { NotNull } from 'kysely'
 
 import type { Database } from '../database/database'
-import type { MemberRow } from './tables'
+import type { MemberRow } from '../database/tables/accounts'
 
 /** 12 digits with no leading zero, which tills and spreadsheets would drop. */
 function createMemberCode(): string {
@@ -86,4 +86,12 @@ export function toUser(row: MemberRow): User {
     notificationsEnabled: row.notificationsEnabled,
     createdAt: row.createdAt.toISOString(),
   }
+}
+
+export function getMemberLabel({
+  name,
+  phone,
+}: Pick<UserRow, 'name' | 'phone'>): string {
+  if (!phone) return 'Former member'
+  return name || `Phone ending ${phone.slice(-4)}`
 }

@@ -4,10 +4,10 @@ import {
   auditQuerySchema,
 } from '@second-steep/domain/contracts/staff/audit-log'
 
+import { getMemberLabel } from '../accounts/users'
 import type { ServerContext } from '../context'
 import { selectPage } from '../database/paging'
 import type { App } from '../http/app'
-import { getMemberLabel } from '../order-search/staff-orders'
 
 export function registerAuditRoutes(
   app: App,

@@ -2,9 +2,9 @@ import { idParamsSchema } from '@second-steep/domain/contracts/common'
 import { savedCardSchema } from '@second-steep/domain/contracts/saved-card'
 import * as z from 'zod'
 
+import { getMember } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
 import { Refusal } from '../http/refusal'
 import { deleteSavedCards, listSavedCards } from './saved-cards'
 

@@ -2,7 +2,7 @@ import type { SavedCard } from '@second-steep/domain/contracts/saved-card'
 
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
-import { enqueueJob } from '../jobs/enqueue-job'
+import { enqueueJob } from '../database/enqueue-job'
 import { isCardExpired } from './card-expiry'
 
 export async function listSavedCards(

@@ -1,10 +1,10 @@
 import type { FastifyRequest } from 'fastify'
 
+import { getStaff } from '../access/guards'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
-import { getStaff } from '../http/guards'
-import { publishLiveEvent } from '../live/events'
+import { publishLiveEvent } from '../database/live-events'
 
 export interface CatalogEditor {
   transaction: Transaction

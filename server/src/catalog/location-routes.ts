@@ -6,16 +6,16 @@ import {
 } from '@second-steep/domain/contracts/staff/location-input'
 import * as z from 'zod'
 
+import { getStaff } from '../access/guards'
+import { loadLocations } from '../catalog-cache/load-catalog'
+import { listLocations, toStaffLocation } from '../catalog-cache/snapshot'
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
 import type { App } from '../http/app'
-import { getStaff } from '../http/guards'
 import { Refusal } from '../http/refusal'
 import { editCatalog } from './edit-catalog'
-import { loadLocations } from './load-catalog'
 import { createLocation, hasSettingsChange, updateLocation } from './locations'
 import { getRecordById } from './records'
-import { listLocations, toStaffLocation } from './snapshot'
 
 export function registerLocationRoutes(app: App, context: ServerContext): void {
   const { catalog, clock, settings } = context

@@ -14,17 +14,17 @@ import {
   rewardUpdateSchema,
 } from '@second-steep/domain/contracts/staff/menu-input'
 
-import type { ServerContext } from '../context'
-import type { App } from '../http/app'
-import { createCategory, renameCategory } from './categories'
-import { editCatalog } from './edit-catalog'
-import { createItem, updateItem } from './items'
 import {
   loadCategories,
   loadItems,
   loadModifierGroups,
   loadRewards,
-} from './load-catalog'
+} from '../catalog-cache/load-catalog'
+import type { ServerContext } from '../context'
+import type { App } from '../http/app'
+import { createCategory, renameCategory } from './categories'
+import { editCatalog } from './edit-catalog'
+import { createItem, updateItem } from './items'
 import { createModifierGroup, updateModifierGroup } from './modifier-groups'
 import { getRecordById } from './records'
 import { updateRewardCost } from './reward-costs'

@@ -5,6 +5,7 @@ import {
 } from '@second-steep/domain/contracts/staff/picture'
 import sharp, { type Sharp } from 'sharp'
 
+import { describePicture } from '../catalog-cache/describe-picture'
 import type { Database } from '../database/database'
 import { Refusal } from '../http/refusal'
 
@@ -14,17 +15,6 @@ const WEBP_OPTIONS = { quality: 84, effort: 2 }
 
 // No input is processed twice, so the operation cache would only hold memory.
 sharp.cache(false)
-
-export function describePicture(
-  id: string,
-  imageColor: string,
-): Omit<Picture, 'id'> {
-  return {
-    imageUrl: `/pictures/${id}/detail.webp`,
-    thumbnailUrl: `/pictures/${id}/thumbnail.webp`,
-    imageColor,
-  }
-}
 
 /** sharp writes no metadata unless asked to, which drops the GPS position. */
 function encodeSquare(image: Sharp, sizePx: number): Promise<Buffer> {

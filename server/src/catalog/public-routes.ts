@@ -8,10 +8,10 @@ import { rewardSchema } from '@second-steep/domain/contracts/reward'
 import type { FastifyReply } from 'fastify'
 import * as z from 'zod'
 
+import { listLocations, type LocationSnapshot } from '../catalog-cache/snapshot'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
 import { requireRecord } from './records'
-import { listLocations, type LocationSnapshot } from './snapshot'
 
 /** Fastify sends a Buffer as it is, skipping the response schema. */
 function sendMenu(

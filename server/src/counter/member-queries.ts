@@ -5,16 +5,16 @@ import {
 } from '@second-steep/domain/contracts/staff/counter'
 import { formatPhone } from '@second-steep/domain/phone'
 
-import type { UserRow } from '../accounts/tables'
+import { lockAccounts } from '../accounts/locks'
+import { parseMemberIdentifier } from '../accounts/member-identifier'
 import { selectMembers } from '../accounts/users'
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
+import { isInDayRange } from '../database/day-range'
+import type { UserRow } from '../database/tables/accounts'
 import { Refusal } from '../http/refusal'
-import { lockAccounts } from '../ledger/post-entries'
 import { listOpenOrders } from '../order-search/staff-orders'
-import { isInDayRange } from '../reports/day-range'
 import { getLocalDate } from '../time'
-import { parseMemberIdentifier } from './member-identifier'
 
 const ACTIVITY_LENGTH = 6
 

@@ -7,9 +7,9 @@ import {
   tillPurchaseSchema,
 } from '@second-steep/domain/contracts/staff/counter'
 
+import { getStaff } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getStaff } from '../http/guards'
 import { adjustCoins } from './adjustments'
 import { findMemberId, getCounterMember } from './member-queries'
 import { creditTillPurchase } from './till-purchases'

@@ -10,9 +10,9 @@ import type { Insertable } from 'kysely'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
+import type { StaffTables } from '../database/tables/staff'
 import { Refusal } from '../http/refusal'
 import { postLedgerEntries } from '../ledger/post-entries'
-import type { StaffTables } from '../staff/tables'
 import { getRemainingTillCents, lockCounterMember } from './member-queries'
 
 async function getLocationName(

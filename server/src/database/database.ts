@@ -7,14 +7,14 @@ import {
 import pg from 'pg'
 import type { Logger } from 'pino'
 
-import type { AccountTables } from '../accounts/tables'
-import type { CatalogTables } from '../catalog/tables'
-import type { GiftTables } from '../gifts/tables'
-import type { LedgerTables } from '../ledger/tables'
-import type { OrderTables } from '../orders/tables'
-import type { PaymentTables } from '../payments/tables'
-import type { ReferralTables } from '../referrals/tables'
-import type { StaffTables } from '../staff/tables'
+import type { AccountTables } from './tables/accounts'
+import type { CatalogTables } from './tables/catalog'
+import type { GiftTables } from './tables/gifts'
+import type { LedgerTables } from './tables/ledger'
+import type { OrderTables } from './tables/orders'
+import type { PaymentTables } from './tables/payments'
+import type { ReferralTables } from './tables/referrals'
+import type { StaffTables } from './tables/staff'
 
 export interface Tables
   extends

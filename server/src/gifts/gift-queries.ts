@@ -2,8 +2,8 @@ import type { Gift } from '@second-steep/domain/contracts/gift'
 import type { CountryCode } from '@second-steep/domain/phone'
 
 import type { Database } from '../database/database'
+import type { GiftRow } from '../database/tables/gifts'
 import { formatGiftCounterparty, type GiftParties } from './gift-counterparty'
-import type { GiftRow } from './tables'
 
 /** Selects the rows that `toGift` takes. */
 export function selectGifts(database: Database) {

@@ -1,15 +1,12 @@
 import type { NotNull } from 'kysely'
 
-import { forfeitDeletedBalances } from '../accounts/forfeit-balances'
-import { acquireAdvisoryLock } from '../accounts/locks'
-import type { MemberRow } from '../accounts/tables'
+import { lockAccounts } from '../accounts/locks'
 import type { ServerContext } from '../context'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Transaction } from '../database/database'
-import {
-  type LedgerPosting,
-  lockAccounts,
-  postLedgerEntries,
-} from '../ledger/post-entries'
+import type { MemberRow } from '../database/tables/accounts'
+import { forfeitDeletedBalances } from '../ledger/forfeit-balances'
+import { type LedgerPosting, postLedgerEntries } from '../ledger/post-entries'
 
 /** Lock order: the recipient's phone, every sender, then the gift rows. */
 async function lockSenders(transaction: Transaction, toPhone: string) {

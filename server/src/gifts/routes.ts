@@ -11,11 +11,11 @@ import {
 import { PAGE_SIZE } from '@second-steep/domain/limits'
 import * as z from 'zod'
 
+import { getMember } from '../access/guards'
 import { parseAllowedPhone } from '../accounts/allowed-phone'
 import type { ServerContext } from '../context'
 import { selectPage } from '../database/paging'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
 import { Refusal } from '../http/refusal'
 import { selectGifts, toGift } from './gift-queries'
 import { sendGift } from './send-gift'

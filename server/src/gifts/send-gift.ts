@@ -7,15 +7,16 @@ import {
   MAX_GIFTS_PER_DAY,
 } from '@second-steep/domain/limits'
 
-import { acquireAdvisoryLock, lockMember } from '../accounts/locks'
+import { lockMember } from '../accounts/locks'
 import { selectMembers } from '../accounts/users'
 import type { ServerContext } from '../context'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Transaction } from '../database/database'
-import { RateLimitRefusal } from '../http/rate-limit-refusal'
+import type { GiftRow } from '../database/tables/gifts'
+import { RateLimitRefusal } from '../http/rate-limit'
 import { Refusal } from '../http/refusal'
 import { type LedgerPosting, postLedgerEntries } from '../ledger/post-entries'
 import { addMilliseconds, getLocalDate, HOUR_MS } from '../time'
-import type { GiftRow } from './tables'
 
 const GIFT_LIFETIME_MS = GIFT_EXPIRY_DAYS * 24 * HOUR_MS
 

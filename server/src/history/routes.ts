@@ -3,17 +3,21 @@ import {
   historyQuerySchema,
   usualsSchema,
 } from '@second-steep/domain/contracts/history'
+import {
+  ledgerEntrySchema,
+  ledgerQuerySchema,
+} from '@second-steep/domain/contracts/ledger'
 import { orderSchema } from '@second-steep/domain/contracts/order'
 
+import { getMember } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
-import { getUsuals, listOrderHistory } from './history-queries'
+import { listLedgerEntries } from './coin-activity'
+import { getUsuals, listOrderHistory } from './order-history'
 
-export function registerHistoryRoutes(
-  app: App,
-  { database }: ServerContext,
-): void {
+export function registerHistoryRoutes(app: App, context: ServerContext): void {
+  const { database } = context
+
   app.get(
     '/orders',
     {
@@ -36,5 +40,18 @@ export function registerHistoryRoutes(
       },
     },
     (request) => getUsuals(database, getMember(request).id),
+  )
+
+  app.get(
+    '/me/ledger',
+    {
+      schema: {
+        summary: "List the member's coin activity",
+        querystring: ledgerQuerySchema,
+        response: { 200: createPageSchema(ledgerEntrySchema) },
+      },
+    },
+    (request) =>
+      listLedgerEntries(context, getMember(request).id, request.query),
   )
 }

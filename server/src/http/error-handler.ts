@@ -5,7 +5,7 @@ import {
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
 import { isDatabaseUnavailable, isDataException } from '../database/errors'
-import { RateLimitRefusal } from './rate-limit-refusal'
+import { RateLimitRefusal } from './rate-limit'
 import { Refusal } from './refusal'
 
 function convertToRefusal(error: FastifyError | Refusal): Refusal {

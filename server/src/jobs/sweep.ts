@@ -1,7 +1,13 @@
 import { sql } from 'kysely'
 
 import type { ServerContext } from '../context'
-import { FEATURES } from '../features'
+import { expireHeldGifts } from '../gifts/held-gifts'
+import { expireOrders } from '../orders/expire-orders'
+import { retryRefunds } from '../payments/attempt-refund'
+import { recoverCharges } from '../payments/recover-charges'
+import { deleteOldSignInRecords } from '../sign-in/rate-limits'
+import { deleteExpiredSessions } from '../staff/sign-in'
+import { deleteExpiredFailures } from '../staff/sign-in-throttle'
 import { repeatTask } from './repeat-task'
 
 const SWEEP_INTERVAL_MS = 2000
@@ -23,8 +29,15 @@ async function unlockAbandonedJobs({ database, settings }: ServerContext) {
   `.execute(database)
 }
 
+// Every process runs these, so each must be safe to run concurrently.
 const SWEEP_STEPS = [
-  ...FEATURES.flatMap(({ sweepSteps }) => sweepSteps),
+  recoverCharges,
+  expireOrders,
+  retryRefunds,
+  expireHeldGifts,
+  deleteOldSignInRecords,
+  deleteExpiredSessions,
+  deleteExpiredFailures,
   unlockAbandonedJobs,
 ]
 

@@ -6,9 +6,9 @@ import {
 } from 'graphile-worker'
 
 import type { ServerContext } from '../context'
+import type { JobPayloads } from '../database/enqueue-job'
 import { sendOrderPush } from '../orders/send-order-push'
 import { attemptRefund } from '../payments/attempt-refund'
-import type { JobPayloads } from './enqueue-job'
 import { repeatTask } from './repeat-task'
 
 const JOB_CONCURRENCY = 8

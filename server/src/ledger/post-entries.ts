@@ -4,10 +4,11 @@ import {
 } from '@second-steep/domain/ledger-reasons'
 import { formatInteger } from '@second-steep/domain/money'
 
-import type { UserRow } from '../accounts/tables'
+import { lockAccounts } from '../accounts/locks'
 import type { Transaction } from '../database/database'
+import { publishLiveEvent } from '../database/live-events'
+import type { UserRow } from '../database/tables/accounts'
 import { Refusal } from '../http/refusal'
-import { publishLiveEvent } from '../live/events'
 
 export interface LedgerPosting {
   userId: string
@@ -18,23 +19,6 @@ export interface LedgerPosting {
   giftId?: string
   /** For an entry that has a location but no order. */
   locationId?: string
-}
-
-/**
- * Locks users in id order, so concurrent transfers cannot deadlock. Pass every
- * user that the transaction changes to its first call.
- */
-export function lockAccounts(
-  transaction: Transaction,
-  userIds: string[],
-): Promise<UserRow[]> {
-  return transaction
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
 }
 
 function sumDeltas(postings: LedgerPosting[]): number {

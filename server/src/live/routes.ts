@@ -7,10 +7,10 @@ import {
 } from '@second-steep/domain/live'
 import * as z from 'zod'
 
-import { findMemberByToken } from '../accounts/sessions'
+import { findMemberByToken } from '../access/member-sessions'
 import type { ServerContext } from '../context'
+import type { ListenerEvent } from '../database/live-listener'
 import type { App } from '../http/app'
-import type { ListenerEvent } from './listener'
 import { type Audience, SocketRegistry } from './socket-registry'
 
 const HANDSHAKE_TIMEOUT_MS = 10_000

@@ -8,16 +8,12 @@ import type { CountryCode } from '@second-steep/domain/phone'
 import { foldText } from '@second-steep/domain/text'
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely'
 
+import { parseMemberIdentifier } from '../accounts/member-identifier'
 import type { ServerContext } from '../context'
-import { parseMemberIdentifier } from '../counter/member-identifier'
 import type { Database, Tables } from '../database/database'
+import { isInDayRange } from '../database/day-range'
 import { selectPage } from '../database/paging'
-import { isInDayRange } from '../reports/day-range'
-import {
-  selectStaffOrders,
-  type StaffOrderQuery,
-  toStaffOrder,
-} from './staff-orders'
+import { selectStaffOrders, toStaffOrder } from './staff-orders'
 
 const ORDER_NUMBER = /^(?:order)?[\s#]*(\d{1,6})$/
 

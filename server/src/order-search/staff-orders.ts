@@ -2,7 +2,7 @@ import type { StaffOrder } from '@second-steep/domain/contracts/staff/order-sear
 import { type CountryCode, formatPhone } from '@second-steep/domain/phone'
 import type { InferResult } from 'kysely'
 
-import type { UserRow } from '../accounts/tables'
+import { getMemberLabel } from '../accounts/users'
 import type { ServerContext } from '../context'
 import type { Database } from '../database/database'
 import {
@@ -14,14 +14,6 @@ import { addMilliseconds, MINUTE_MS } from '../time'
 
 const OPEN_STATUSES = ['paid', 'preparing', 'ready'] as const
 const CANCELLATION_DISPLAY_MS = 5 * MINUTE_MS
-
-export function getMemberLabel({
-  name,
-  phone,
-}: Pick<UserRow, 'name' | 'phone'>): string {
-  if (!phone) return 'Former member'
-  return name || `Phone ending ${phone.slice(-4)}`
-}
 
 export function selectStaffOrders(database: Database) {
   return selectOrders(database)

@@ -5,14 +5,14 @@ import {
 import type { Updateable } from 'kysely'
 
 import type { Database, Transaction } from '../database/database'
-import { Refusal } from '../http/refusal'
 import {
   buildNotification,
   type LiveEvent,
   publishLiveEvent,
-} from '../live/events'
+} from '../database/live-events'
+import type { OrderRow, OrdersTable } from '../database/tables/orders'
+import { Refusal } from '../http/refusal'
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time'
-import type { OrderRow, OrdersTable } from './tables'
 
 type StatusChanges = Updateable<OrdersTable> & { status: OrderStatus }
 

@@ -3,9 +3,9 @@ import { isFulfilledStatus } from '@second-steep/domain/order-status'
 
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
-import { enqueueJob } from '../jobs/enqueue-job'
+import { enqueueJob } from '../database/enqueue-job'
+import type { OrderRow } from '../database/tables/orders'
 import { type LedgerPosting, postLedgerEntries } from '../ledger/post-entries'
-import { requestRefund, retryFailedRefund } from '../payments/request-refund'
 import { qualifyReferral } from '../referrals/qualify-referral'
 import { addMilliseconds, MINUTE_MS } from '../time'
 import {
@@ -14,7 +14,7 @@ import {
   publishOrderEvent,
 } from './change-status'
 import { createOrderNotFound } from './order-queries'
-import type { OrderRow } from './tables'
+import { requestRefund, retryFailedRefund } from './request-refund'
 
 export interface LockedOrder {
   transaction: Transaction

@@ -1,8 +1,8 @@
 import type { Order, OrderRefund } from '@second-steep/domain/contracts/order'
 
 import type { Database } from '../database/database'
+import type { OrderRow } from '../database/tables/orders'
 import { Refusal } from '../http/refusal'
-import type { OrderRow } from './tables'
 
 interface RefundColumns {
   refundStatus?: OrderRefund['status'] | null

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context'
-import type { JobPayloads } from '../jobs/enqueue-job'
+import type { JobPayloads } from '../database/enqueue-job'
+import type { OrderRow } from '../database/tables/orders'
 import type { PushMessage } from '../services/services'
-import type { OrderRow } from './tables'
 
 function describeHandOver({
   mode,

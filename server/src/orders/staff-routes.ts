@@ -6,10 +6,10 @@ import {
 } from '@second-steep/domain/contracts/order'
 import { formatCents } from '@second-steep/domain/money'
 
+import { getStaff } from '../access/guards'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getStaff } from '../http/guards'
 import {
   cancelOrder,
   completeOrder,

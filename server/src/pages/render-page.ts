@@ -1,7 +1,7 @@
 import Mustache from 'mustache'
 
+import { listLocationContacts } from '../catalog/location-contacts'
 import type { ServerContext } from '../context'
-import { listLocationContacts } from './location-contacts'
 
 const LAYOUT_TEMPLATE = `<!doctype html>
 <html lang="en">

@@ -1,9 +1,9 @@
 import { PALETTES } from '@second-steep/domain/theme'
 import type { Barcode } from 'passkit-generator'
 
-import type { MemberRow } from '../accounts/tables'
+import { listLocationContacts } from '../catalog/location-contacts'
 import type { ServerContext } from '../context'
-import { listLocationContacts } from '../pages/location-contacts'
+import type { MemberRow } from '../database/tables/accounts'
 import { getLocalDate } from '../time'
 
 // Wallet shows the first format that it can draw, and watchOS lacks Code 128.

@@ -1,12 +1,12 @@
 import type { ServerContext } from '../context'
-import type { OrderRow } from '../orders/tables'
+import type { OrderRow } from '../database/tables/orders'
+import type { PendingCharge } from '../database/tables/payments'
 import type {
   ChargeOutcome,
   SaveCardOutcome,
 } from '../services/payment-provider'
 import { getRetryTime } from './retry-schedule'
 import { markOrderPaid, settleCharge } from './settle-charge'
-import type { PendingCharge } from './tables'
 
 type ChargeProgress = Pick<
   PendingCharge,

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context'
+import type { PendingCharge } from '../database/tables/payments'
 import { expireOrder } from '../orders/expire-orders'
 import { addMilliseconds, MINUTE_MS } from '../time'
 import {
@@ -12,7 +13,6 @@ import {
   isAttemptDue,
 } from './retry-schedule'
 import { settleCharge } from './settle-charge'
-import type { PendingCharge } from './tables'
 
 // A timed-out charge can still land, so an early `notFound` is not definite.
 const LATE_CHARGE_WINDOW_MS = 15 * MINUTE_MS

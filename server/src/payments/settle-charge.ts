@@ -1,7 +1,8 @@
 import { deleteSavedCards } from '../cards/saved-cards'
 import type { ServerContext } from '../context'
 import type { Database } from '../database/database'
-import { enqueueJob } from '../jobs/enqueue-job'
+import { enqueueJob } from '../database/enqueue-job'
+import type { OrderRow } from '../database/tables/orders'
 import { buildStatusUpdate, publishOrderEvent } from '../orders/change-status'
 import { PAYMENT_TIMEOUT_REASON } from '../orders/expire-orders'
 import {
@@ -9,13 +10,12 @@ import {
   type LockedOrder,
   withLockedOrder,
 } from '../orders/order-actions'
-import type { OrderRow } from '../orders/tables'
+import { requestRefund } from '../orders/request-refund'
 import type {
   Approval,
   Decline,
   ProcessorCard,
 } from '../services/payment-provider'
-import { requestRefund } from './request-refund'
 
 type DefiniteOutcome = Approval | Decline | { status: 'notFound' }
 

@@ -1,9 +1,9 @@
 import { parseInviteCode } from '@second-steep/domain/invite-code'
 
 import { createKeyedHash } from '../accounts/keyed-hash'
-import type { MemberRow } from '../accounts/tables'
 import { selectMembers } from '../accounts/users'
 import type { Database, Transaction } from '../database/database'
+import type { MemberRow } from '../database/tables/accounts'
 import type { Settings } from '../settings'
 
 /** `text` is a typed referral code or holds an invite link. */

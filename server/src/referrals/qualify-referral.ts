@@ -1,11 +1,8 @@
 import { REFERRAL_BONUS_COINS } from '@second-steep/domain/limits'
 
+import { lockAccounts } from '../accounts/locks'
 import type { Transaction } from '../database/database'
-import {
-  type LedgerPosting,
-  lockAccounts,
-  postLedgerEntries,
-} from '../ledger/post-entries'
+import { type LedgerPosting, postLedgerEntries } from '../ledger/post-entries'
 
 /**
  * Credits both bonuses once, if `refereeId` was referred. It locks both accounts

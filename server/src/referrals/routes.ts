@@ -1,8 +1,8 @@
 import { referralSummarySchema } from '@second-steep/domain/contracts/referral'
 
+import { getMember } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
 
 export function registerReferralRoutes(
   app: App,

@@ -3,7 +3,7 @@ import type { LedgerReason } from '@second-steep/domain/ledger-reasons'
 import { sql } from 'kysely'
 
 import type { Database } from '../database/database'
-import { type DayRange, isInDayRange } from './day-range'
+import { type DayRange, isInDayRange } from '../database/day-range'
 
 // Gifts move existing coins, and a deleted account forfeits its own.
 const REASON_GROUPS: Record<LedgerReason, 'issued' | 'redeemed' | null> = {

@@ -2,14 +2,14 @@ import type { Report } from '@second-steep/domain/contracts/staff/report'
 import { sql } from 'kysely'
 
 import type { Database } from '../database/database'
-import { isInDayRange } from './day-range'
+import { isInDayRange } from '../database/day-range'
 import { isAtLocation, type ReportScope } from './sales'
 
 const TOP_ITEM_COUNT = 10
 
 type ItemSales = Report['topItems'][number] & {
-  rewardCount: number
-  rewardValueCents: number
+  totalRewardCount: number
+  totalRewardValueCents: number
 }
 
 /** Counts the lines of paid orders that were neither cancelled nor refunded. */
@@ -33,16 +33,20 @@ export async function summarizeItems(
         and ${isInDayRange('orders.createdAt', scope)} and ${isAtLocation(scope)}
       group by item_id
     )
-    select item_sales.*, name
+    select item_id, name, quantity, sales_cents,
+      -- Window sums cover every item, because they precede the limit.
+      sum(reward_count) over ()::int as total_reward_count,
+      sum(reward_value_cents) over () as total_reward_value_cents
     from item_sales join menu_items on menu_items.id = item_id
     order by quantity desc, sales_cents desc, name
+    limit ${TOP_ITEM_COUNT}
   `.execute(database)
 
   return {
-    topItems: rows.slice(0, TOP_ITEM_COUNT),
+    topItems: rows,
     rewards: {
-      count: rows.reduce((sum, row) => sum + row.rewardCount, 0),
-      menuValueCents: rows.reduce((sum, row) => sum + row.rewardValueCents, 0),
+      count: rows[0]?.totalRewardCount ?? 0,
+      menuValueCents: rows[0]?.totalRewardValueCents ?? 0,
     },
   }
 }

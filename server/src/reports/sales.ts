@@ -5,7 +5,7 @@ import type {
 import { sql } from 'kysely'
 
 import type { Database } from '../database/database'
-import { type DayRange, isInDayRange } from './day-range'
+import { type DayRange, isInDayRange } from '../database/day-range'
 
 export interface ReportScope extends DayRange {
   locationId?: string

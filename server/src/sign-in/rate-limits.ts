@@ -3,7 +3,7 @@ import type { RefusalCode } from '@second-steep/domain/refusal'
 
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
-import { RateLimitRefusal } from '../http/rate-limit-refusal'
+import { RateLimitRefusal } from '../http/rate-limit'
 import type { Settings } from '../settings'
 import { addMilliseconds, HOUR_MS } from '../time'
 

@@ -5,11 +5,11 @@ import {
 } from '@second-steep/domain/contracts/auth'
 import * as z from 'zod'
 
+import { getMember } from '../access/guards'
+import { signOut } from '../access/member-sessions'
 import { parseAllowedPhone } from '../accounts/allowed-phone'
-import { signOut } from '../accounts/sessions'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
 import { sendSignInCode } from './send-code'
 import { signInMember } from './sign-in-member'
 

@@ -3,12 +3,12 @@ import type {
   VerifyRequest,
 } from '@second-steep/domain/contracts/auth'
 
-import { acquireAdvisoryLock } from '../accounts/locks'
-import { createSession } from '../accounts/sessions'
-import type { MemberRow } from '../accounts/tables'
+import { createSession } from '../access/member-sessions'
 import { createUser, selectMembers, toUser } from '../accounts/users'
 import type { ServerContext } from '../context'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Transaction } from '../database/database'
+import type { MemberRow } from '../database/tables/accounts'
 import { claimHeldGifts } from '../gifts/held-gifts'
 import { Refusal } from '../http/refusal'
 import { applyReferralCode } from '../referrals/apply-referral-code'

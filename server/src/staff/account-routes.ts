@@ -7,10 +7,10 @@ import {
 } from '@second-steep/domain/contracts/staff/account'
 import * as z from 'zod'
 
+import { getStaff } from '../access/guards'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getStaff } from '../http/guards'
 import {
   createStaffAccount,
   listStaffAccounts,

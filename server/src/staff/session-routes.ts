@@ -5,16 +5,16 @@ import {
 } from '@second-steep/domain/contracts/staff/account'
 import * as z from 'zod'
 
-import type { ServerContext } from '../context'
-import type { App } from '../http/app'
-import { hashSessionToken } from '../http/session-token'
+import { hashSessionToken } from '../access/session-token'
 import {
   findStaffByToken,
   renewStaffSession,
   type SignedInStaff,
   STAFF_COOKIE_NAME,
   STAFF_SESSION_LIFETIME_MS,
-} from './sessions'
+} from '../access/staff-sessions'
+import type { ServerContext } from '../context'
+import type { App } from '../http/app'
 import { signInStaff } from './sign-in'
 
 function toStaffSession(staff: SignedInStaff | undefined): StaffSession {

@@ -2,13 +2,13 @@ import { hash, verify } from '@node-rs/argon2'
 import type { StaffCredentials } from '@second-steep/domain/contracts/staff/account'
 import { sql } from 'kysely'
 
+import { createSessionToken, hashSessionToken } from '../access/session-token'
+import { STAFF_SESSION_LIFETIME_MS } from '../access/staff-sessions'
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
 import { getNetworkKey } from '../http/network-key'
 import { Refusal } from '../http/refusal'
-import { createSessionToken, hashSessionToken } from '../http/session-token'
 import { addMilliseconds } from '../time'
-import { STAFF_SESSION_LIFETIME_MS } from './sessions'
 import { assertNotThrottled, type SignInAttempt } from './sign-in-throttle'
 
 /** Returns the stored hash that `password` matches, else null. */

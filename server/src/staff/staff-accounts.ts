@@ -6,11 +6,11 @@ import type {
 } from '@second-steep/domain/contracts/staff/account'
 import { sql } from 'kysely'
 
+import type { SignedInStaff } from '../access/staff-sessions'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
 import { Refusal } from '../http/refusal'
-import type { SignedInStaff } from './sessions'
 
 const ACCOUNT_COLUMNS = [
   'id',

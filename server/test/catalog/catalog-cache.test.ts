@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest'
 
-import { createCatalogCache } from '../../src/catalog/catalog-cache'
+import { createCatalogCache } from '../../src/catalog-cache/catalog-cache'
 import { startCatalogServer } from './catalog-fixture'
 
 const { database, owner, alder, createItem, findMenuItem } =

@@ -1,9 +1,6 @@
+import { lockAccounts } from '../accounts/locks'
 import type { Transaction } from '../database/database'
-import {
-  type LedgerPosting,
-  lockAccounts,
-  postLedgerEntries,
-} from '../ledger/post-entries'
+import { type LedgerPosting, postLedgerEntries } from './post-entries'
 
 /** Brings the balance of each deleted account among `userIds` to 0. */
 export async function forfeitDeletedBalances(

@@ -1,8 +1,8 @@
 import pg from 'pg'
 import type { Logger } from 'pino'
 
-import { CONNECTION_TIMEOUT_MS } from '../database/database'
-import { LIVE_CHANNEL, type LiveEvent } from './events'
+import { CONNECTION_TIMEOUT_MS } from './database'
+import { LIVE_CHANNEL, type LiveEvent } from './live-events'
 
 const RECONNECT_DELAY_MS = 250
 const KEEP_ALIVE_DELAY_MS = 10_000

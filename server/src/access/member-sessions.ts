@@ -2,8 +2,8 @@ import type { NotNull } from 'kysely'
 
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
-import { createSessionToken, hashSessionToken } from '../http/session-token'
-import type { MemberRow } from './tables'
+import type { MemberRow } from '../database/tables/accounts'
+import { createSessionToken, hashSessionToken } from './session-token'
 
 export interface SignedInMember extends MemberRow {
   sessionTokenHash: string

@@ -5,7 +5,7 @@ import type {
 import { type Expression, sql } from 'kysely'
 
 import type { Transaction } from '../database/database'
-import { describePicture } from './pictures'
+import { describePicture } from './describe-picture'
 
 const NO_PICTURE = { imageUrl: null, thumbnailUrl: null, imageColor: null }
 

@@ -26,7 +26,7 @@ import {
   countRewardLines,
 } from '@second-steep/domain/rewards'
 
-import type { CatalogSnapshot } from '../catalog/snapshot'
+import type { CatalogSnapshot } from '../catalog-cache/snapshot'
 import { Refusal } from '../http/refusal'
 import { assertNoLineProblems } from './line-problems'
 

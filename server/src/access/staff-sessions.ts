@@ -1,8 +1,8 @@
 import type { StaffRole } from '@second-steep/domain/contracts/staff/account'
 
 import type { ServerContext } from '../context'
-import { hashSessionToken } from '../http/session-token'
 import { addMilliseconds, HOUR_MS } from '../time'
+import { hashSessionToken } from './session-token'
 
 export const STAFF_COOKIE_NAME = 'staff_session'
 export const STAFF_SESSION_LIFETIME_MS = 30 * 24 * HOUR_MS

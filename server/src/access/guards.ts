@@ -1,14 +1,14 @@
 import type { FastifyRequest } from 'fastify'
 
-import { findMemberByToken, type SignedInMember } from '../accounts/sessions'
 import type { ServerContext } from '../context'
+import type { App } from '../http/app'
+import { Refusal } from '../http/refusal'
+import { findMemberByToken, type SignedInMember } from './member-sessions'
 import {
   findStaffByToken,
   type SignedInStaff,
   STAFF_COOKIE_NAME,
-} from '../staff/sessions'
-import type { App } from './app'
-import { Refusal } from './refusal'
+} from './staff-sessions'
 
 type Access = 'public' | 'member' | 'barista' | 'owner'
 

@@ -2,9 +2,9 @@ import swagger from '@fastify/swagger'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import * as z from 'zod'
 
-import { STAFF_COOKIE_NAME } from '../staff/sessions'
-import type { App } from './app'
-import { getRouteAccess } from './guards'
+import { getRouteAccess } from './access/guards'
+import { STAFF_COOKIE_NAME } from './access/staff-sessions'
+import type { App } from './http/app'
 
 const refusalSchema = z
   .object({

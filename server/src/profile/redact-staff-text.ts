@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 
 import type { Transaction } from '../database/database'
-import type { MemberRow } from './tables'
+import type { MemberRow } from '../database/tables/accounts'
 
 // Letters only, so that a chosen name cannot redact an amount from the audit log.
 const NAME_WORD = /[\p{L}\p{M}]{2,}/gu

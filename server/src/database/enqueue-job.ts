@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 
-import type { Transaction } from '../database/database'
 import type { PushMessage } from '../services/services'
+import type { Transaction } from './database'
 
 export interface JobPayloads {
   sendOrderPush: { orderId: string; kind: PushMessage['kind'] }

@@ -4,12 +4,12 @@ import {
 } from '@second-steep/domain/contracts/user'
 import * as z from 'zod'
 
+import { getMember } from '../access/guards'
+import { toUser } from '../accounts/users'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { getMember } from '../http/guards'
 import { deleteAccount } from './delete-account'
 import { updateProfile } from './update-profile'
-import { toUser } from './users'
 
 export function registerProfileRoutes(
   app: App,

@@ -6,13 +6,13 @@ import { foldText } from '@second-steep/domain/text'
 import { lockMember } from '../accounts/locks'
 import type { ServerContext } from '../context'
 import type { Database } from '../database/database'
+import type { OrderRow } from '../database/tables/orders'
 import { postLedgerEntries } from '../ledger/post-entries'
-import type { PaymentSource } from '../payments/resolve-payment'
+import { getStatusColumns, publishOrderEvent } from '../orders/change-status'
 import { getLeaseExpiry } from '../payments/retry-schedule'
 import { getLocalDate } from '../time'
-import { getStatusColumns, publishOrderEvent } from './change-status'
 import type { PricedOrder } from './price-order'
-import type { OrderRow } from './tables'
+import type { PaymentSource } from './resolve-payment'
 
 export interface OrderSubmission {
   userId: string

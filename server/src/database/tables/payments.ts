@@ -1,7 +1,7 @@
 import type { OrderRefund } from '@second-steep/domain/contracts/order'
 import type { ColumnType, Generated, Selectable } from 'kysely'
 
-import type { ProcessorCard } from '../services/payment-provider'
+import type { ProcessorCard } from '../../services/payment-provider'
 
 interface PendingChargesTable {
   orderId: string

@@ -5,13 +5,17 @@ import type { OrderRequest } from '@second-steep/domain/contracts/checkout'
 import type { Order } from '@second-steep/domain/contracts/order'
 
 import type { ServerContext } from '../context'
+import type { OrderRow } from '../database/tables/orders'
 import { Refusal } from '../http/refusal'
+import {
+  createOrderNotFound,
+  findOrderByKey,
+  toOrder,
+} from '../orders/order-queries'
 import { attemptCharge } from '../payments/attempt-charge'
-import { resolvePayment } from '../payments/resolve-payment'
 import { insertOrder, type OrderSubmission } from './insert-order'
-import { createOrderNotFound, findOrderByKey, toOrder } from './order-queries'
 import { priceOrder } from './price-order'
-import type { OrderRow } from './tables'
+import { resolvePayment } from './resolve-payment'
 
 /** Omits `payment`: a card token is single use, so a retry may carry a new one. */
 function hashOrderRequest(request: OrderRequest): string {

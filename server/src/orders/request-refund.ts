@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
 import type { Transaction } from '../database/database'
+import { enqueueJob } from '../database/enqueue-job'
+import type { OrderRow } from '../database/tables/orders'
 import { Refusal } from '../http/refusal'
-import { enqueueJob } from '../jobs/enqueue-job'
-import type { OrderRow } from '../orders/tables'
 
 /** Refunds the whole total. A total of 0 is done without the processor. */
 export async function requestRefund(

@@ -1,15 +1,16 @@
 import { ACTIVE_STATUSES } from '@second-steep/domain/order-status'
 import { sql } from 'kysely'
 
+import { lockMember } from '../accounts/locks'
+import { toNameColumns } from '../accounts/users'
 import { deleteSavedCards } from '../cards/saved-cards'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Transaction } from '../database/database'
+import { publishLiveEvent } from '../database/live-events'
+import type { MemberRow } from '../database/tables/accounts'
 import { Refusal } from '../http/refusal'
-import { publishLiveEvent } from '../live/events'
-import { forfeitDeletedBalances } from './forfeit-balances'
-import { acquireAdvisoryLock, lockMember } from './locks'
+import { forfeitDeletedBalances } from '../ledger/forfeit-balances'
 import { redactStaffText } from './redact-staff-text'
-import type { MemberRow } from './tables'
-import { toNameColumns } from './users'
 
 async function lockOrders(transaction: Transaction, userId: string) {
   await transaction

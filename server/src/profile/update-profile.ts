@@ -1,10 +1,11 @@
 import type { UserUpdate } from '@second-steep/domain/contracts/user'
 
+import { lockMember } from '../accounts/locks'
+import { toNameColumns } from '../accounts/users'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Database, Transaction } from '../database/database'
-import { publishLiveEvent } from '../live/events'
-import { acquireAdvisoryLock, lockMember } from './locks'
-import type { MemberRow } from './tables'
-import { toNameColumns } from './users'
+import { publishLiveEvent } from '../database/live-events'
+import type { MemberRow } from '../database/tables/accounts'
 
 /** A push token identifies one phone, so its previous owner must lose it. */
 async function releasePushToken(
