@@ -1,24 +1,5 @@
 import type { Menu, MenuItem, ModifierGroup } from './contracts/menu'
 
-export const REWARD_CLASSES = ['drink', 'treat'] as const
-export type RewardClass = (typeof REWARD_CLASSES)[number]
-
-export const DIETS = ['vegan', 'glutenFree', 'caffeineFree'] as const
-export type Diet = (typeof DIETS)[number]
-
-export const ALLERGENS = [
-  'milk',
-  'egg',
-  'gluten',
-  'soy',
-  'treeNuts',
-  'peanuts',
-  'sesame',
-  'fish',
-  'shellfish',
-] as const
-export type Allergen = (typeof ALLERGENS)[number]
-
 /** A menu item with its modifier groups resolved, in display order. */
 export interface MenuEntry extends MenuItem {
   groups: ModifierGroup[]

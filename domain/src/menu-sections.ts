@@ -1,4 +1,5 @@
-import type { Diet, MenuEntry } from './menu-index'
+import type { Diet } from './menu-attributes'
+import type { MenuEntry } from './menu-index'
 
 /** A category's name, which heads its section, or one of its entries. */
 export type SectionRow = string | MenuEntry

@@ -1,5 +1,6 @@
 import type { ModifierGroup, ModifierOption } from './contracts/menu'
-import { type Allergen, ALLERGENS, type MenuEntry } from './menu-index'
+import { type Allergen, ALLERGENS } from './menu-attributes'
+import type { MenuEntry } from './menu-index'
 
 export type OptionProblem =
   | { reason: 'optionRemoved'; optionId: string }

@@ -1,6 +1,7 @@
 import type { Usuals } from './contracts/history'
 import type { ModifierOption } from './contracts/menu'
-import type { MenuEntry, MenuIndex, RewardClass } from './menu-index'
+import type { RewardClass } from './menu-attributes'
+import type { MenuEntry, MenuIndex } from './menu-index'
 import {
   findOptionProblem,
   getDefaultOptionIds,

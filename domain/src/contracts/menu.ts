@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { ALLERGENS, DIETS, REWARD_CLASSES } from '../menu-index'
+import { ALLERGENS, DIETS, REWARD_CLASSES } from '../menu-attributes'
 import { idSchema } from './common'
 
 export const modifierOptionSchema = z.object({

@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { MODES } from '../fulfilment'
 import { MAX_PREP_MINUTES, MAX_REASON_LENGTH } from '../limits'
-import { REWARD_CLASSES } from '../menu-index'
+import { REWARD_CLASSES } from '../menu-attributes'
 import { ORDER_STATUSES } from '../order-status'
 import { createRequiredTextSchema, idSchema, timestampSchema } from './common'
 

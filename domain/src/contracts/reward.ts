@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { REWARD_CLASSES } from '../menu-index'
+import { REWARD_CLASSES } from '../menu-attributes'
 import { idSchema } from './common'
 
 export const rewardSchema = z.object({

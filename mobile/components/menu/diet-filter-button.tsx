@@ -1,4 +1,4 @@
-import { type Diet, DIETS } from '@second-steep/domain/menu-index'
+import { type Diet, DIETS } from '@second-steep/domain/menu-attributes'
 import { cx } from 'class-variance-authority'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'

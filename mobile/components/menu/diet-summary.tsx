@@ -1,4 +1,4 @@
-import type { Diet } from '@second-steep/domain/menu-index'
+import type { Diet } from '@second-steep/domain/menu-attributes'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 

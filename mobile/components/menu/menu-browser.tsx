@@ -1,4 +1,5 @@
-import type { Diet, MenuIndex } from '@second-steep/domain/menu-index'
+import type { Diet } from '@second-steep/domain/menu-attributes'
+import type { MenuIndex } from '@second-steep/domain/menu-index'
 import {
   filterByDiets,
   listCategories,

@@ -1,4 +1,4 @@
-import type { RewardClass } from '@second-steep/domain/menu-index'
+import type { RewardClass } from '@second-steep/domain/menu-attributes'
 import type { RewardChoice } from '@second-steep/domain/reward-choices'
 import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,4 +1,4 @@
-import type { Allergen } from '@second-steep/domain/menu-index'
+import type { Allergen } from '@second-steep/domain/menu-attributes'
 import { t } from 'i18next'
 
 /** "Contains milk, gluten", or undefined without allergens. */

@@ -1,5 +1,5 @@
 import type { MenuItem } from '@second-steep/domain/contracts/menu'
-import type { Allergen, Diet } from '@second-steep/domain/menu-index'
+import type { Allergen, Diet } from '@second-steep/domain/menu-attributes'
 
 export const ALLERGEN_NAMES: Record<Allergen, string> = {
   milk: 'Milk',

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { MAX_NAME_LENGTH, MAX_PRICE_CENTS } from '../../limits'
-import { ALLERGENS, DIETS } from '../../menu-index'
+import { ALLERGENS, DIETS } from '../../menu-attributes'
 import { formatCents, formatInteger } from '../../money'
 import {
   createRequiredTextSchema,

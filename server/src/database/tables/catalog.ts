@@ -4,7 +4,7 @@ import type {
   Allergen,
   Diet,
   RewardClass,
-} from '@second-steep/domain/menu-index'
+} from '@second-steep/domain/menu-attributes'
 import type { Generated, JSONColumnType } from 'kysely'
 
 interface VersionedColumns {
