@@ -1,13 +1,8 @@
 import { describe, expect, test } from 'vitest'
 
+import { getBalance, getProfile } from '../../../test/support/membership'
 import { createLine } from '../../../test/support/test-cafe'
-import {
-  fetchAccount,
-  fetchBalance,
-  fetchItems,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { fetchItems, sendAction, startOrderFixture } from './order-fixture'
 
 const { server, owner, barista, cafe, freeLatte, paidCookie } =
   await startOrderFixture()
@@ -36,7 +31,7 @@ describe('earning', () => {
 
       await cafe.markReady(order)
 
-      expect(await fetchBalance(member)).toBe(expectedCoins)
+      expect(await getBalance(member)).toBe(expectedCoins)
     },
   )
 
@@ -46,7 +41,7 @@ describe('earning', () => {
 
     await sendAction(barista, order, 'prepare', { prepMinutes: 8 })
 
-    expect(await fetchBalance(member)).toBe(0)
+    expect(await getBalance(member)).toBe(0)
   })
 
   test('lifetime 990 and 20 earned is Whisk', async () => {
@@ -54,7 +49,7 @@ describe('earning', () => {
 
     await cafe.markReady(await cafe.placeOrder(member, [paidCookie]))
 
-    expect(await fetchAccount(member)).toMatchObject({
+    expect(await getProfile(member)).toMatchObject({
       lifetimeCoins: 1010,
       tier: 'whisk',
     })
@@ -69,7 +64,7 @@ describe('earning', () => {
 
     for (const order of orders) await cafe.markReady(order)
 
-    expect(await fetchAccount(member)).toMatchObject({
+    expect(await getProfile(member)).toMatchObject({
       coinBalance: 40,
       tier: 'goldSpoon',
     })
@@ -88,7 +83,7 @@ describe('earning', () => {
     ])
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409])
-    expect(await fetchBalance(member)).toBe(124)
+    expect(await getBalance(member)).toBe(124)
   })
 
   test('spending leaves the lifetime total unchanged', async () => {
@@ -99,7 +94,7 @@ describe('earning', () => {
 
     await cafe.placeOrder(member, [freeLatte])
 
-    expect(await fetchAccount(member)).toMatchObject({
+    expect(await getProfile(member)).toMatchObject({
       coinBalance: 900,
       lifetimeCoins: 1000,
     })

@@ -1,16 +1,12 @@
 import { expect, test, vi } from 'vitest'
 
+import { getBalance } from '../../../test/support/membership'
 import {
   createCardPayment,
   createTestCafe,
   submitOrder,
 } from '../../../test/support/test-cafe'
-import {
-  fetchBalance,
-  fetchItems,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { fetchItems, sendAction, startOrderFixture } from './order-fixture'
 
 const { server, owner, cafe, freeLatte, paidCookie, listChargedCents } =
   await startOrderFixture()
@@ -29,7 +25,7 @@ test('simultaneous requests with one key make one order, charge and coin debit',
     Array(10).fill(orders[0].id),
   )
   expect(listChargedCents(orders[0])).toEqual([200])
-  expect(await fetchBalance(member)).toBe(0)
+  expect(await getBalance(member)).toBe(0)
 })
 
 test('a replay with a new card token returns the order as it now stands', async () => {

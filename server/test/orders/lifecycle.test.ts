@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto'
 
 import { describe, expect, test } from 'vitest'
 
+import { getBalance } from '../../../test/support/membership'
 import { createCardPayment } from '../../../test/support/test-cafe'
 import { HOUR_MS, MINUTE_MS } from '../../src/time'
-import {
-  fetchBalance,
-  fetchOrder,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { fetchOrder, sendAction, startOrderFixture } from './order-fixture'
 
 const {
   server,
@@ -159,15 +155,15 @@ describe('cancellation', () => {
     await expect(cafe.placeOrder(redeemer, lines, { payment })).rejects.toThrow(
       '402',
     )
-    expect(await fetchBalance(redeemer)).toBe(120)
+    expect(await getBalance(redeemer)).toBe(120)
 
     const order = await cafe.placeOrder(redeemer, lines)
     await redeemer.post(`/orders/${order.id}/cancel`)
-    expect(await fetchBalance(redeemer)).toBe(120)
+    expect(await getBalance(redeemer)).toBe(120)
 
     await sendAction(barista, order, 'cancel', { reason: 'Out of milk' })
     await server.runDueWork()
-    expect(await fetchBalance(redeemer)).toBe(120)
+    expect(await getBalance(redeemer)).toBe(120)
   })
 
   test('simultaneous cancellations return money and coins once', async () => {
@@ -180,7 +176,7 @@ describe('cancellation', () => {
     ])
     await server.runDueWork()
 
-    expect(await fetchBalance(redeemer)).toBe(120)
+    expect(await getBalance(redeemer)).toBe(120)
     expect(listRefundedCents(order)).toEqual([200])
   })
 })

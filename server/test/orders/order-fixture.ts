@@ -33,14 +33,6 @@ export async function startOrderFixture(serverOptions?) {
   }
 }
 
-export async function fetchAccount(member) {
-  return (await member.get('/me')).body
-}
-
-export async function fetchBalance(member) {
-  return (await fetchAccount(member)).coinBalance
-}
-
 export async function fetchOrder(member, order) {
   return (await member.get(`/orders/${order.id}`)).body
 }

@@ -1,7 +1,8 @@
 import { describe, expect, test, vi } from 'vitest'
 
+import { getBalance } from '../../../test/support/membership'
 import { createCardPayment, submitOrder } from '../../../test/support/test-cafe'
-import { fetchBalance, fetchItems, startOrderFixture } from './order-fixture'
+import { fetchItems, startOrderFixture } from './order-fixture'
 
 const { server, cafe, freeLatte, paidCookie, listChargedCents } =
   await startOrderFixture()
@@ -70,7 +71,7 @@ test('a total under the minimum charge is explained, and no coins move', async (
     code: 'belowMinimumCharge',
     message: expect.stringContaining('$0.50'),
   })
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
 })
 
 describe('a decline', () => {
@@ -98,7 +99,7 @@ describe('a decline', () => {
   test('returns the reserved coins', async () => {
     const { member } = await declineRewardOrder()
 
-    expect(await fetchBalance(member)).toBe(120)
+    expect(await getBalance(member)).toBe(120)
   })
 
   test('adds nothing to the coin activity', async () => {

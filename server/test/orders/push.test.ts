@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto'
 
 import { expect, test, vi } from 'vitest'
 
+import { getBalance, getProfile } from '../../../test/support/membership'
 import { createTestCafe } from '../../../test/support/test-cafe'
 import { MINUTE_MS } from '../../src/time'
-import {
-  fetchAccount,
-  fetchBalance,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { sendAction, startOrderFixture } from './order-fixture'
 
 const { server, owner, cafe, freeLatte, listPushes, runDueWorkAfter } =
   await startOrderFixture()
@@ -59,7 +55,7 @@ test('a cancelled reward order notifies the member and returns 100 coins', async
   expect(listPushes(order)).toMatchObject([
     { kind: 'cancelled', body: 'Out of milk' },
   ])
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
 })
 
 test('a failed push is retried', async () => {
@@ -106,5 +102,5 @@ test('a token that the push service rejects is unregistered', async () => {
 
   await server.runDueWork()
 
-  expect((await fetchAccount(member)).pushToken).toBeNull()
+  expect((await getProfile(member)).pushToken).toBeNull()
 })

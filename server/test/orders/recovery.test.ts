@@ -1,13 +1,9 @@
 import { expect, test, vi } from 'vitest'
 
+import { getBalance } from '../../../test/support/membership'
 import { createCardPayment, submitOrder } from '../../../test/support/test-cafe'
 import { MINUTE_MS } from '../../src/time'
-import {
-  fetchBalance,
-  fetchOrder,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { fetchOrder, sendAction, startOrderFixture } from './order-fixture'
 
 const {
   server,
@@ -61,7 +57,7 @@ test('a timeout answers 202 and keeps the coins reserved', async () => {
 
   expect(status).toBe(202)
   expect(order.status).toBe('pendingPayment')
-  expect(await fetchBalance(member)).toBe(0)
+  expect(await getBalance(member)).toBe(0)
 })
 
 test('a charge that took the money and timed out becomes paid, once', async () => {
@@ -95,7 +91,7 @@ test('a decline during recovery returns the coins', async () => {
 
   await server.runDueWork()
 
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
 })
 
 test("recovery waits for the request's own attempt to time out", async () => {
@@ -146,7 +142,7 @@ test('after five minutes the order is cancelled, and money and coins return', as
     refund: { status: 'done' },
   })
   expect(listRefundedCents(order)).toEqual([200])
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
 })
 
 test('an order past its deadline is never charged', async () => {

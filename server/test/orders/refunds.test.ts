@@ -1,14 +1,9 @@
 import { expect, test, vi } from 'vitest'
 
+import { getBalance, getProfile } from '../../../test/support/membership'
 import { createLine } from '../../../test/support/test-cafe'
 import { MINUTE_MS } from '../../src/time'
-import {
-  fetchAccount,
-  fetchBalance,
-  fetchOrder,
-  sendAction,
-  startOrderFixture,
-} from './order-fixture'
+import { fetchOrder, sendAction, startOrderFixture } from './order-fixture'
 
 const {
   server,
@@ -59,7 +54,7 @@ test('a refund reverses the earnings, and the tier falls', async () => {
 
   await refundOrder(order)
 
-  expect(await fetchAccount(member)).toMatchObject({
+  expect(await getProfile(member)).toMatchObject({
     coinBalance: 0,
     lifetimeCoins: 990,
     tier: 'sprout',
@@ -74,7 +69,7 @@ test('a refund of spent earnings takes the balance below zero', async () => {
 
   await refundOrder(order)
 
-  expect(await fetchBalance(member)).toBe(-100)
+  expect(await getBalance(member)).toBe(-100)
 })
 
 test('a refund of a $0.00 order returns its coins without the processor', async () => {
@@ -84,7 +79,7 @@ test('a refund of a $0.00 order returns its coins without the processor', async 
 
   await refundOrder(order)
 
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
   expect(listRefundedCents(order)).toEqual([])
 })
 
@@ -153,7 +148,7 @@ test("an owner's retry of a failed refund moves the money and no more coins", as
   const [[firstRequest], [secondRequest]] = refund.mock.calls
   expect(secondRequest.idempotencyKey).not.toBe(firstRequest.idempotencyKey)
   expect(listRefundedCents(order)).toEqual([450])
-  expect(await fetchBalance(member)).toBe(0)
+  expect(await getBalance(member)).toBe(0)
 })
 
 test('an order can be refunded after its member deletes their account', async () => {

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest'
 
+import { getBalance } from '../../../test/support/membership'
 import { createPhone } from '../../../test/support/test-accounts'
 import { createLine, submitOrder } from '../../../test/support/test-cafe'
-import { fetchBalance, fetchItems, startOrderFixture } from './order-fixture'
+import { fetchItems, startOrderFixture } from './order-fixture'
 
 const { server, cafe, freeLatte } = await startOrderFixture()
 const { items, options, rewards } = cafe
@@ -18,7 +19,7 @@ test('two rewards of one class cost 200 coins', async () => {
     coinsSpent: 200,
     lines: [rewardLine, rewardLine],
   })
-  expect(await fetchBalance(member)).toBe(100)
+  expect(await getBalance(member)).toBe(100)
 })
 
 test('a paid option on a reward is charged and earns coins', async () => {
@@ -70,7 +71,7 @@ test.each([
     const response = await submitOrder(member, cafe.buildRequest(lines))
 
     expect(response.body.code).toBe(code)
-    expect(await fetchBalance(member)).toBe(coinBalance)
+    expect(await getBalance(member)).toBe(coinBalance)
     expect(await fetchItems(member, '/orders')).toEqual([])
   },
 )
@@ -88,7 +89,7 @@ test('of twenty simultaneous redemptions against 100 coins, one succeeds', async
     201,
     ...Array(19).fill(409),
   ])
-  expect(await fetchBalance(member)).toBe(0)
+  expect(await getBalance(member)).toBe(0)
 })
 
 test('of a simultaneous reward and 100-coin gift, one succeeds', async () => {
@@ -104,5 +105,5 @@ test('of a simultaneous reward and 100-coin gift, one succeeds', async () => {
   ])
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409])
-  expect(await fetchBalance(member)).toBe(0)
+  expect(await getBalance(member)).toBe(0)
 })
