@@ -5,7 +5,7 @@ import { expoPushChannel } from '@/device/expo-push-channel'
 import { createHostedCardEntry } from '@/device/hosted-card-entry'
 import { linkOpener } from '@/device/link-opener'
 import { screenBrightness } from '@/device/screen-brightness'
-import { secureTokenStore } from '@/device/secure-token-store'
+import { createSecureTokenStore } from '@/device/secure-token-store'
 import { createSentryCrashReporter } from '@/device/sentry-crash-reporter'
 import { shareSheet } from '@/device/share-sheet'
 
@@ -20,7 +20,8 @@ if (!apiUrl || !cardEntryUrl) {
 registerRootComponent(
   createApp({
     apiUrl,
-    tokenStore: secureTokenStore,
+    tokenStore: createSecureTokenStore('session-token'),
+    unrevokedTokenStore: createSecureTokenStore('unrevoked-token'),
     pushChannel: expoPushChannel,
     cardEntry: createHostedCardEntry(cardEntryUrl),
     screenBrightness,

@@ -9,11 +9,12 @@ import {
   screenBrightness,
   shareSheet,
 } from './stand-ins/system-services'
-import { tokenStore } from './stand-ins/token-store'
+import { createTokenStore } from './stand-ins/token-store'
 
 export const devServices: AppServices = {
   apiUrl,
-  tokenStore,
+  tokenStore: createTokenStore('session-token'),
+  unrevokedTokenStore: createTokenStore('unrevoked-token'),
   pushChannel,
   cardEntry,
   screenBrightness,

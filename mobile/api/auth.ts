@@ -17,9 +17,7 @@ export async function verifySignInCode(request: VerifyRequest) {
 export async function revokeSession(token: string) {
   await apiClient.post('/auth/sign-out', undefined, {
     headers: { Authorization: `Bearer ${token}` },
+    // 401 means that the session has already expired or been revoked.
+    validateStatus: (status) => status === 204 || status === 401,
   })
-}
-
-export async function deleteMember() {
-  await apiClient.delete('/me')
 }

@@ -3,23 +3,28 @@ import * as SecureStore from 'expo-secure-store'
 
 import type { TokenStore } from '@/services/token-store'
 
-const TOKEN_KEY = 'second-steep.session-token'
-
 // The iOS keychain outlives an uninstall and AsyncStorage does not, so a token
 // without this marker belongs to a previous installation.
 const INSTALLATION_MARKER_KEY = 'second-steep.has-signed-in'
 
-export const secureTokenStore: TokenStore = {
-  async readToken() {
-    if (await AsyncStorage.getItem(INSTALLATION_MARKER_KEY)) {
-      return SecureStore.getItemAsync(TOKEN_KEY)
-    }
-    await SecureStore.deleteItemAsync(TOKEN_KEY)
-    return null
-  },
-  async writeToken(token) {
-    await SecureStore.setItemAsync(TOKEN_KEY, token)
-    await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true')
-  },
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+/** `name` may contain only letters, digits, ".", "-" and "_". */
+export function createSecureTokenStore(name: string): TokenStore {
+  const key = `second-steep.${name}`
+  return {
+    async readToken() {
+      if (await AsyncStorage.getItem(INSTALLATION_MARKER_KEY)) {
+        return SecureStore.getItemAsync(key)
+      }
+      await SecureStore.deleteItemAsync(key)
+      return null
+    },
+    async writeToken(token) {
+      await SecureStore.setItemAsync(key, token, {
+        // iOS can prewarm the app while the phone is locked.
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      })
+      await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true')
+    },
+    deleteToken: () => SecureStore.deleteItemAsync(key),
+  }
 }

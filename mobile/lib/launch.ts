@@ -17,9 +17,10 @@ import { usePreferencesStore } from '@/stores/preferences.store'
 import { monitorAppFocus, monitorConnectivity } from './connectivity'
 import { persistQueryCache } from './query-cache'
 import { restoreSession } from './session-lifecycle'
+import { retrySignOutWhenOnline } from './sign-out'
 
 /**
- * Prepares everything the first screen needs, without a network request.
+ * Prepares everything the first screen needs, and awaits no network request.
  * Never rejects: a step that fails is reported and leaves its defaults.
  */
 export async function launchApp(
@@ -31,6 +32,7 @@ export async function launchApp(
   initializeI18n()
   monitorConnectivity()
   monitorAppFocus()
+  retrySignOutWhenOnline(services)
 
   await Promise.all([
     loadFonts({

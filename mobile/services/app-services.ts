@@ -10,6 +10,8 @@ import type { TokenStore } from './token-store'
 export interface AppServices {
   apiUrl: string
   tokenStore: TokenStore
+  /** Holds the token of a signed-out session until the server revokes it. */
+  unrevokedTokenStore: TokenStore
   pushChannel: PushChannel
   cardEntry: CardEntry
   screenBrightness: ScreenBrightness

@@ -1,4 +1,4 @@
-/** Keeps the session token across launches. */
+/** Keeps a session token across launches. */
 export interface TokenStore {
   readToken(): Promise<string | null>
   writeToken(token: string): Promise<void>

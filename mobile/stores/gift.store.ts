@@ -3,7 +3,7 @@ import type { GiftRequest } from '@second-steep/domain/contracts/gift'
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
-interface GiftAttempt {
+export interface GiftAttempt {
   idempotencyKey: string
   request: GiftRequest
 }

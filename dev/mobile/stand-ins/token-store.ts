@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import type { TokenStore } from '@/services/token-store'
 
-const TOKEN_KEY = 'second-steep.dev.session-token'
-
-export const tokenStore: TokenStore = {
-  readToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-  deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+export function createTokenStore(name: string): TokenStore {
+  const key = `second-steep.dev.${name}`
+  return {
+    readToken: () => AsyncStorage.getItem(key),
+    writeToken: (token) => AsyncStorage.setItem(key, token),
+    deleteToken: () => AsyncStorage.removeItem(key),
+  }
 }

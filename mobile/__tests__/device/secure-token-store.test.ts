@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-import { secureTokenStore } from '@/device/secure-token-store'
+import { createSecureTokenStore } from '@/device/secure-token-store'
 
 const mockKeychain = new Map()
 
@@ -9,6 +9,8 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key, value) => mockKeychain.set(key, value),
   deleteItemAsync: async (key) => mockKeychain.delete(key),
 }))
+
+const secureTokenStore = createSecureTokenStore('session-token')
 
 beforeEach(() => secureTokenStore.writeToken('secret-token'))
 
@@ -19,6 +21,10 @@ test('reads the written token', async () => {
 test('reads null after a deletion', async () => {
   await secureTokenStore.deleteToken()
   expect(await secureTokenStore.readToken()).toBeNull()
+})
+
+test('keeps stores with different names apart', async () => {
+  expect(await createSecureTokenStore('other-token').readToken()).toBeNull()
 })
 
 test('keeps the token out of unencrypted storage', async () => {

@@ -5,6 +5,8 @@ import tailwindcss from 'tailwindcss'
 
 import { createApp } from '@/app/create-app'
 
+import { createMemoryTokenStore } from './memory-token-store'
+
 /** Compiles the stylesheet as Metro does for the platform under test. */
 async function compileStylesheet() {
   process.env.NATIVEWIND_OS = Platform.OS
@@ -25,11 +27,8 @@ export async function renderApp({ apiUrl, token = null, launchPush }) {
 
   const services = {
     apiUrl,
-    tokenStore: {
-      readToken: async () => token,
-      writeToken: jest.fn(async () => {}),
-      deleteToken: jest.fn(async () => {}),
-    },
+    tokenStore: createMemoryTokenStore(token),
+    unrevokedTokenStore: createMemoryTokenStore(),
     pushChannel: {
       platform: Platform.OS,
       getPermission: async () => 'denied',

@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { deleteMember, revokeSession } from '@/api/auth'
+import { deleteMember } from '@/api/member'
+import { signOut } from '@/lib/sign-out'
+import { useServices } from '@/providers/services-context'
 import { useSessionStore } from '@/stores/session.store'
 
-/** Ends the local session at once, whether or not the API is reachable. */
 export function useSignOut() {
-  const revocation = useMutation({ mutationFn: revokeSession })
-  return function signOut() {
-    const { token, endSession } = useSessionStore.getState()
-    if (token) revocation.mutate(token)
-    endSession()
-  }
+  const services = useServices()
+  return () => void signOut(services).catch(services.crashReporter.reportError)
 }
 
 export function useAccountDeletion() {

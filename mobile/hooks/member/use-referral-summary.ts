@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { fetchReferralSummary } from '@/api/membership'
+import { fetchReferralSummary } from '@/api/member'
 import { queryKeys } from '@/api/query-keys'
 import { useIsSignedIn } from '@/stores/session.store'
 

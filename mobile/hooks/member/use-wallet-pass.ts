@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { createPassLink } from '@/api/membership'
+import { createPassLink } from '@/api/member'
 import { useServices } from '@/providers/services-context'
 
 /** The system opens the pass by a short-lived link, as it cannot send a header. */

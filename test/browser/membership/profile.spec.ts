@@ -9,6 +9,7 @@ import { expect, test } from '../support/fixtures'
 import { denyNotifications } from '../support/push-actions'
 import { signOutThroughScreen } from '../support/sign-in-actions'
 
+const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage))
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' })
 const getNotificationSwitch = (page) =>
   page.getByRole('switch', { name: 'Order notifications' })
@@ -120,17 +121,35 @@ test("signing out offline removes the member's data from storage", async ({
   cafe,
   openApp,
 }) => {
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage))
   const member = await cafe.createMember()
   await openApp('/profile', member)
-  await expect.poll(readStorage).toContain(member.phone)
+  await expect.poll(() => readStorage(page)).toContain(member.phone)
 
   await cafe.setFault('offline')
   await signOutThroughScreen(page)
 
   await expect(getButton(page, 'Sign in')).toBeVisible()
-  await expect.poll(readStorage).not.toContain(member.phone)
-  expect(await readStorage()).not.toContain(member.token)
+  await expect.poll(() => readStorage(page)).not.toContain(member.phone)
+})
+
+test('an offline sign-out revokes and forgets its token once the API is back', async ({
+  page,
+  cafe,
+  openApp,
+}) => {
+  const member = await cafe.createMember()
+  await openApp('/profile', member)
+  await expect(getButton(page, 'Delete account')).toBeVisible()
+  await cafe.setFault('offline')
+  await signOutThroughScreen(page)
+  await expect(getButton(page, 'Sign in')).toBeVisible()
+  await page.reload()
+  await expect(getButton(page, 'Sign in')).toBeVisible()
+
+  await cafe.setFault('none')
+
+  await expect.poll(() => member.get('/me')).toMatchObject({ status: 401 })
+  await expect.poll(() => readStorage(page)).not.toContain(member.token)
 })
 
 test('deletion shows the forfeited coins, then ends the account', async ({
