@@ -1,8 +1,14 @@
 import './support/whole-app-mocks'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { configure, fireEvent, screen } from '@testing-library/react-native'
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+} from '@testing-library/react-native'
 import axios from 'axios'
+import { DeviceEventEmitter, Linking, ScrollView } from 'react-native'
 
 import { useBagStore } from '@/stores/bag.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -28,12 +34,17 @@ beforeEach(async () => {
 })
 
 async function pressControl(role, name) {
-  const [control] = await screen.findAllByRole(role, { name })
+  const [control] = await screen.findAllByRole(role, { name, disabled: false })
   fireEvent.press(control)
 }
 
 async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen()
+}
+
+async function openLink(url) {
+  const [, handleLink] = Linking.addEventListener.mock.lastCall
+  await act(async () => handleLink({ url }))
 }
 
 describe('a guest', () => {
@@ -73,11 +84,40 @@ describe('a guest', () => {
     await expectText(/, Noor$/)
   })
 
-  test('opens the location sheet', async () => {
+  test('opens an HTTPS invite link', async () => {
+    await expectText('Start order')
+    await openLink('https://cafe.example/invite/ABCD2345')
+    await expectText('ABCD2345')
+  })
+
+  test("stays on the screen when Android delivers the card page's redirect", async () => {
+    await pressControl('button', /^Bag/)
+    await openLink('secondsteep://card-entry?state=1&token=2')
+    await expectText('Your bag is empty')
+  })
+})
+
+describe('the location sheet', () => {
+  beforeEach(async () => {
+    await renderApp(server)
     await pressControl('button', /^Change location or mode/)
-    expect(
-      await screen.findByRole('radio', { name: /Canal Yard/ }),
-    ).toBeOnTheScreen()
+    await screen.findByRole('radio', { name: /Canal Yard/ })
+  })
+
+  test('hides the screen under it from screen readers', () => {
+    expect(screen.queryByRole('button', { name: 'Start order' })).toBeNull()
+  })
+
+  test('reveals that screen when it closes', async () => {
+    await pressControl('button', 'Close')
+    await expectText('Start order')
+  })
+
+  test('scrolls to its field when the keyboard opens', () => {
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 300 },
+    })
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled()
   })
 })
 
@@ -118,6 +158,14 @@ describe('a member', () => {
     await pressControl('button', 'Membership card')
     await screen.findByRole('button', { name: 'Add to Wallet' })
     expect(services.screenBrightness.maximizeBrightness).toHaveBeenCalled()
+  })
+
+  test('gets a native label on the notifications switch', async () => {
+    await pressControl('button', 'Profile')
+    expect(await screen.findByLabelText('Order notifications')).toHaveProp(
+      'accessibilityLabel',
+      'Order notifications',
+    )
   })
 
   test('sees the saved card in Profile', async () => {

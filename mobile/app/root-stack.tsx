@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { ScreenLayer } from '@/components/layout/screen-layer'
+
 import { MainTabs } from './main-tabs'
 import type { StackRoutes } from './routes'
 import { ActivityScreen } from './screens/activity-screen'
@@ -21,21 +23,23 @@ const Stack = createNativeStackNavigator<StackRoutes>()
 // With inline requires, getComponent defers a screen's modules until it opens.
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Item" getComponent={() => ItemScreen} />
-      <Stack.Screen name="Bag" getComponent={() => BagScreen} />
-      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-      <Stack.Screen name="Checkout" getComponent={() => CheckoutScreen} />
-      <Stack.Screen name="Tracking" getComponent={() => TrackingScreen} />
-      <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
-      <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
-      <Stack.Screen name="Card" getComponent={() => CardScreen} />
-      <Stack.Screen name="Gift" getComponent={() => GiftScreen} />
-      <Stack.Screen name="GiftList" getComponent={() => GiftListScreen} />
-      <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
-      <Stack.Screen name="Join" getComponent={() => JoinScreen} />
-      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
-    </Stack.Navigator>
+    <ScreenLayer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="Item" getComponent={() => ItemScreen} />
+        <Stack.Screen name="Bag" getComponent={() => BagScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+        <Stack.Screen name="Checkout" getComponent={() => CheckoutScreen} />
+        <Stack.Screen name="Tracking" getComponent={() => TrackingScreen} />
+        <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+        <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+        <Stack.Screen name="Card" getComponent={() => CardScreen} />
+        <Stack.Screen name="Gift" getComponent={() => GiftScreen} />
+        <Stack.Screen name="GiftList" getComponent={() => GiftListScreen} />
+        <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+        <Stack.Screen name="Join" getComponent={() => JoinScreen} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+      </Stack.Navigator>
+    </ScreenLayer>
   )
 }

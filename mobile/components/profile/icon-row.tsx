@@ -1,9 +1,9 @@
 import type { ComponentProps, PropsWithChildren } from 'react'
 import { View } from 'react-native'
 
-import { AppText } from '@/components/ui/app-text'
 import { Icon, type IconName } from '@/components/ui/icon'
 import { IconTile } from '@/components/ui/icon-tile'
+import { RowLabel } from '@/components/ui/row-label'
 import { Tappable } from '@/components/ui/tappable'
 
 interface Props extends ComponentProps<typeof IconTile> {
@@ -20,22 +20,13 @@ export function IconRow({
   children,
 }: PropsWithChildren<Props>) {
   return (
-    <View className="min-h-12 flex-row items-center gap-3">
+    <View className="min-h-12 flex-row items-center gap-3 py-1">
       <IconTile icon={icon} variant={variant} />
-      <View className="flex-1 py-1">
-        <AppText
-          size="row"
-          weight="medium"
-          tone={variant === 'danger' ? 'danger' : 'ink'}
-        >
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText size="secondary" tone="muted">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel
+        label={label}
+        detail={detail}
+        tone={variant === 'danger' ? 'danger' : 'ink'}
+      />
       {children}
     </View>
   )

@@ -62,7 +62,7 @@ export function StatusSteps({ order }: { order: Order }) {
               weight={isReached ? 'semibold' : 'regular'}
               tone={isReached ? 'ink' : 'muted'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {t(`steps.${step}`)}
             </AppText>

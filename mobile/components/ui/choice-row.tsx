@@ -2,8 +2,8 @@ import { cx } from 'class-variance-authority'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { AppText } from './app-text'
 import { Icon } from './icon'
+import { RowLabel } from './row-label'
 import { Tappable } from './tappable'
 
 interface MarkProps {
@@ -63,21 +63,14 @@ export function ChoiceRow({
       <View className={isDisabled ? 'opacity-40' : 'opacity-100'}>
         <ChoiceMark role={role} isChecked={isChecked} />
       </View>
-      <View className="flex-1">
-        <AppText
-          size="row"
-          weight={isChecked ? 'semibold' : 'regular'}
-          tone={isDisabled ? 'muted' : 'ink'}
-        >
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText size="secondary" tone="muted">
-            {detail}
-          </AppText>
-        ) : null}
+      <RowLabel
+        label={label}
+        detail={detail}
+        weight={isChecked ? 'semibold' : 'regular'}
+        tone={isDisabled ? 'muted' : 'ink'}
+      >
         {children}
-      </View>
+      </RowLabel>
       {trailing}
     </Tappable>
   )

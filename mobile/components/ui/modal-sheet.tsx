@@ -1,7 +1,4 @@
-import {
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from '@gorhom/bottom-sheet'
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import {
   type ComponentType,
   type PropsWithChildren,
@@ -15,6 +12,7 @@ import { useScreenInsets } from '@/hooks/use-screen-insets'
 
 import { ModalSheetHeader } from './modal-sheet-header'
 import { SheetPresenter } from './sheet-presenter'
+import { SheetScrollView } from './sheet-scroll-view'
 import { type BaseInputProps, TextInputContext } from './text-input-context'
 
 // In a browser, BottomSheetTextInput throws on blur.
@@ -90,13 +88,7 @@ export function ModalSheet({
       isFullHeight={isFullHeight}
       onDismissed={handleDismissed}
     >
-      {isFullHeight ? (
-        dialog
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {dialog}
-        </BottomSheetScrollView>
-      )}
+      {isFullHeight ? dialog : <SheetScrollView>{dialog}</SheetScrollView>}
     </SheetPresenter>
   )
 }

@@ -35,7 +35,7 @@ export function QuantityStepper({ name, qty, onChange, onRemove }: Props) {
         />
       )}
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         size="row"
         weight="semibold"
         className="min-w-4 text-center"

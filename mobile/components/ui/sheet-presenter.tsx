@@ -9,6 +9,7 @@ import { Keyboard, View } from 'react-native'
 
 import { SPRINGS } from '@/constants/motion'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
+import { registerOpenSheet } from '@/stores/open-sheets.store'
 
 const FULL_HEIGHT_SNAP_POINTS = ['96%']
 
@@ -57,6 +58,10 @@ export function SheetPresenter({
     else modalRef.current?.dismiss()
   }, [isOpen])
 
+  useEffect(() => {
+    if (isOpen) return registerOpenSheet()
+  }, [isOpen])
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -67,6 +72,9 @@ export function SheetPresenter({
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       animationConfigs={SPRINGS.sheet}
+      // The overdrag padding lets a focused field scroll the header away.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       stackBehavior="push"
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"

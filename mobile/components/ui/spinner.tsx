@@ -8,7 +8,10 @@ import { usePalette } from '@/providers/palette-provider'
 export function Spinner({ tone = 'muted' }: { tone?: ColorName }) {
   const { t } = useTranslation()
   return (
-    <ActivityIndicator aria-label={t('waiting')} color={usePalette()[tone]} />
+    <ActivityIndicator
+      accessibilityLabel={t('waiting')}
+      color={usePalette()[tone]}
+    />
   )
 }
 

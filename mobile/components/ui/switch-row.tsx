@@ -2,7 +2,7 @@ import { Switch, View } from 'react-native'
 
 import { usePalette } from '@/providers/palette-provider'
 
-import { AppText } from './app-text'
+import { RowLabel } from './row-label'
 
 interface Props {
   label: string
@@ -27,18 +27,10 @@ export function SwitchRow({
   }
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <View className="flex-1">
-        <AppText size="row" weight="medium">
-          {label}
-        </AppText>
-        {detail ? (
-          <AppText size="secondary" tone="muted">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} detail={detail} />
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
