@@ -5,7 +5,8 @@ import type { StackRouteProps } from '@/app/routes'
 import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
 import { OrderTracker } from '@/components/tracking/order-tracker'
-import { TrackingFallback } from '@/components/tracking/tracking-fallback'
+import { TrackingSkeleton } from '@/components/tracking/tracking-skeleton'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { RoundButton } from '@/components/ui/round-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useOrderDetail } from '@/hooks/order/use-member-orders'
@@ -23,7 +24,14 @@ export function TrackingScreen({
   if (!order) {
     return (
       <StackScreen title={t('fallbackTitle')}>
-        <TrackingFallback error={query.error} onRetry={query.refetch} />
+        <MemberFallback
+          query={query}
+          icon="time-outline"
+          title={t('guest.title')}
+          message={t('guest.message')}
+        >
+          <TrackingSkeleton />
+        </MemberFallback>
       </StackScreen>
     )
   }

@@ -1,41 +1,28 @@
 import type { LedgerEntry } from '@second-steep/domain/contracts/ledger'
-import { FlashList } from '@shopify/flash-list'
+import type { ListRenderItemInfo } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { CoinBalance } from '@/components/rewards/coin-balance'
 import { Chip } from '@/components/ui/chip'
-import { NextPageStatus } from '@/components/ui/next-page-status'
+import { PagedList } from '@/components/ui/paged-list'
 import { SectionHead } from '@/components/ui/section-head'
 import { StaleNotice } from '@/components/ui/stale-notice'
-import { GUTTER } from '@/constants/layout'
 import {
   LEDGER_FILTERS,
   type LedgerFilter,
   useLedger,
 } from '@/hooks/rewards/use-ledger'
 import { useMember } from '@/hooks/member/use-member'
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
-import { formatMonth } from '@/lib/text/format-time'
+import { insertMonthTitles, type ListRow } from '@/lib/list-rows'
 
 import { LedgerRow } from './ledger-row'
 import { LedgerFallback } from './ledger-fallback'
 import { PendingCoins } from './pending-coins'
 
-/** Marks the first and the last entry of each month. */
-function markMonthBoundaries(entries: LedgerEntry[]) {
-  const rows = entries.map((entry) => ({
-    entry,
-    month: formatMonth(entry.createdAt),
-  }))
-  return rows.map((row, index) => ({
-    ...row,
-    isFirst: row.month !== rows[index - 1]?.month,
-    isLast: row.month !== rows[index + 1]?.month,
-  }))
-}
+const isEntry = (row: ListRow | undefined) => typeof row === 'object'
 
 function FilterChips({
   value,
@@ -69,34 +56,36 @@ export function LedgerList() {
   const [filter, setFilter] = useState<LedgerFilter>('all')
   const memberQuery = useMember()
   const query = useLedger(filter)
-  const rows = useMemo(
-    () => markMonthBoundaries(query.data ?? []),
-    [query.data],
-  )
-  const refreshProps = usePullToRefresh(() =>
-    Promise.all([query.refetch(), memberQuery.refetch()]),
-  )
+  const rows = useMemo(() => insertMonthTitles(query.data ?? []), [query.data])
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage({ cancelRefetch: false })
+  function renderRow({
+    item: row,
+    index,
+  }: ListRenderItemInfo<ListRow<LedgerEntry>>) {
+    if (typeof row === 'string') {
+      return (
+        <View className="pt-1.5">
+          <SectionHead title={row} />
+        </View>
+      )
+    }
+    return (
+      <LedgerRow
+        entry={row}
+        isFirst={!isEntry(rows[index - 1])}
+        isLast={!isEntry(rows[index + 1])}
+      />
+    )
   }
 
   return (
-    <FlashList
-      {...refreshProps}
+    <PagedList
+      query={query}
       data={rows}
-      keyExtractor={({ entry }) => entry.id}
-      renderItem={({ item: { month, ...rowProps } }) => (
-        <View>
-          {rowProps.isFirst && (
-            <View className="pt-1.5">
-              <SectionHead title={month} />
-            </View>
-          )}
-          <LedgerRow {...rowProps} />
-        </View>
-      )}
+      renderItem={renderRow}
+      failureTitle={t('activity.moreFailed')}
+      paddingBottom={insets.bottom}
+      onPull={() => Promise.all([query.refetch(), memberQuery.refetch()])}
       ListHeaderComponent={
         <View className="gap-3 pt-1">
           {query.data && <StaleNotice query={query} />}
@@ -110,15 +99,6 @@ export function LedgerList() {
         </View>
       }
       ListEmptyComponent={<LedgerFallback query={query} filter={filter} />}
-      ListFooterComponent={
-        <NextPageStatus query={query} failureTitle={t('activity.moreFailed')} />
-      }
-      onEndReached={loadNextPage}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: GUTTER,
-        paddingBottom: insets.bottom,
-      }}
     />
   )
 }

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Gift } from '@second-steep/domain/contracts/gift'
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 
-import { NextPageStatus } from '@/components/ui/next-page-status'
+import { PagedList } from '@/components/ui/paged-list'
 import { PillButton } from '@/components/ui/pill-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { StateMessage } from '@/components/ui/state-message'
-import { GUTTER } from '@/constants/layout'
-import type { useGiftList } from '@/hooks/gift/use-gifts'
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
+import type { PagedQuery } from '@/hooks/use-paged-query'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 
 import { GiftRow } from './gift-row'
 
 const renderGift = ({ item }: { item: Gift }) => <GiftRow gift={item} />
-const getGiftKey = (gift: Gift) => gift.id
 
 export function EmptyGiftList() {
   const { t } = useTranslation('gift')
@@ -34,32 +30,17 @@ export function EmptyGiftList() {
   )
 }
 
-export function GiftList({ query }: { query: ReturnType<typeof useGiftList> }) {
+export function GiftList({ query }: { query: PagedQuery<Gift> }) {
   const { t } = useTranslation('gift')
   const insets = useScreenInsets()
-  const pullToRefresh = usePullToRefresh(query.refetch)
-
-  function loadNextPage() {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false })
-  }
-
   return (
-    <FlashList
+    <PagedList
+      query={query}
       data={query.data}
       renderItem={renderGift}
-      keyExtractor={getGiftKey}
-      onEndReached={loadNextPage}
-      // Otherwise a new gift would be inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      failureTitle={t('list.olderFailed')}
+      paddingBottom={insets.bottom}
       ListHeaderComponent={<StaleNotice query={query} />}
-      ListFooterComponent={
-        <NextPageStatus query={query} failureTitle={t('list.olderFailed')} />
-      }
-      contentContainerStyle={{
-        paddingHorizontal: GUTTER,
-        paddingBottom: insets.bottom,
-      }}
-      {...pullToRefresh}
     />
   )
 }

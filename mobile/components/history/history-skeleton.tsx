@@ -1,10 +1,10 @@
 import { View } from 'react-native'
 
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
+import { SkeletonBlock } from '@/components/ui/skeleton'
 
 export function HistorySkeleton({ cardCount }: { cardCount: number }) {
   return (
-    <SkeletonGroup className="gap-3">
+    <View className="gap-3">
       {Array.from({ length: cardCount }, (_, index) => (
         <View key={index} className="gap-4 rounded-card bg-card p-4">
           <View className="flex-row justify-between">
@@ -22,6 +22,6 @@ export function HistorySkeleton({ cardCount }: { cardCount: number }) {
           </View>
         </View>
       ))}
-    </SkeletonGroup>
+    </View>
   )
 }

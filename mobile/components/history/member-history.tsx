@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { TabScrollView } from '@/components/layout/tab-scroll-view'
 import { LoadFailure } from '@/components/ui/load-failure'
+import { SkeletonGroup } from '@/components/ui/skeleton'
 import {
   type HistoryFilter,
   isHistoryFiltered,
@@ -46,7 +47,9 @@ function HistoryResults({
   }
   return (
     <View className="px-4 pt-11">
-      <HistorySkeleton cardCount={4} />
+      <SkeletonGroup>
+        <HistorySkeleton cardCount={4} />
+      </SkeletonGroup>
     </View>
   )
 }

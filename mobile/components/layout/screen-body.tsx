@@ -1,13 +1,7 @@
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-  useState,
-} from 'react'
+import { type PropsWithChildren, type ReactNode, useState } from 'react'
 import { type ScrollViewProps, View } from 'react-native'
 import {
   KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller'
 
@@ -21,22 +15,15 @@ export interface ScreenBodyProps
   extends PropsWithChildren, Pick<ScrollViewProps, 'onScroll'> {
   /** Stays on screen, above the home bar or the keyboard. */
   footer?: ReactNode
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>
 }
 
 /** Scrolling content that stays clear of the home bar and the keyboard. */
-export function ScreenBody({
-  footer,
-  scrollRef,
-  onScroll,
-  children,
-}: ScreenBodyProps) {
+export function ScreenBody({ footer, onScroll, children }: ScreenBodyProps) {
   const insets = useScreenInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   return (
     <>
       <KeyboardAwareScrollView
-        ref={scrollRef}
         onScroll={onScroll}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

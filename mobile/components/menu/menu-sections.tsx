@@ -12,13 +12,11 @@ import { View } from 'react-native'
 import { SectionHead } from '@/components/ui/section-head'
 import { useCategoryScroll } from '@/hooks/menu/use-category-scroll'
 import { useMenuListProps } from '@/hooks/menu/use-menu-list-props'
+import { getRowKey, getRowType } from '@/lib/list-rows'
 
 import { CategoryTabs } from './category-tabs'
 import { MenuEntryRow } from './menu-entry-row'
 import { MenuNotices } from './menu-notices'
-
-const getRowType = (row: SectionRow) => typeof row
-const getRowKey = (row: SectionRow) => (typeof row === 'string' ? row : row.id)
 
 function renderRow({ item: row }: { item: SectionRow }) {
   return typeof row === 'string' ? (

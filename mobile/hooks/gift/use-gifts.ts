@@ -1,28 +1,16 @@
 import type { Gift } from '@second-steep/domain/contracts/gift'
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { fetchGiftPage, fetchUnseenGifts, markGiftSeen } from '@/api/gifts'
 import { queryKeys } from '@/api/query-keys'
+import { usePagedQuery } from '@/hooks/use-paged-query'
 import { useIsSignedIn } from '@/stores/session.store'
 
 const GIFT_LIST_KEY = [...queryKeys.gifts, 'list']
 const UNSEEN_GIFTS_KEY = [...queryKeys.gifts, 'unseen']
 
 export function useGiftList() {
-  return useInfiniteQuery({
-    queryKey: GIFT_LIST_KEY,
-    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
-      fetchGiftPage(pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    enabled: useIsSignedIn(),
-  })
+  return usePagedQuery(GIFT_LIST_KEY, fetchGiftPage)
 }
 
 /** The newest received gift that the member has not dismissed. */

@@ -1,8 +1,8 @@
 import type { HistoryQuery } from '@second-steep/domain/contracts/history'
-import { useInfiniteQuery } from '@tanstack/react-query'
 
 import { fetchOrderPage } from '@/api/orders'
 import { queryKeys } from '@/api/query-keys'
+import { usePagedQuery } from '@/hooks/use-paged-query'
 
 export type HistoryFilter = Omit<HistoryQuery, 'cursor'>
 
@@ -11,14 +11,11 @@ export function isHistoryFiltered({ status, search }: HistoryFilter): boolean {
 }
 
 export function useOrderHistory(filter: HistoryFilter) {
-  return useInfiniteQuery({
-    // Only the unfiltered history is kept for offline use.
-    queryKey: isHistoryFiltered(filter)
-      ? [...queryKeys.filteredHistory, filter]
-      : queryKeys.history,
-    queryFn: ({ pageParam }) =>
-      fetchOrderPage({ ...filter, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-  })
+  // Only the unfiltered history is kept for offline use.
+  const queryKey = isHistoryFiltered(filter)
+    ? [...queryKeys.filteredHistory, filter]
+    : queryKeys.history
+  return usePagedQuery(queryKey, (cursor) =>
+    fetchOrderPage({ ...filter, cursor }),
+  )
 }
