@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { countBagItems } from '@second-steep/domain/bag'
-import { useEffect } from 'react'
+import { memo, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated, {
@@ -44,7 +44,7 @@ function CountBadge({ count }: { count: number }) {
   )
 }
 
-export function BagButton() {
+export const BagButton = memo(function BagButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const count = useBagStore((state) => countBagItems(state.lines))
@@ -63,4 +63,4 @@ export function BagButton() {
       )}
     </Tappable>
   )
-}
+})

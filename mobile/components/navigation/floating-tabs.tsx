@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { LinearGradient } from 'expo-linear-gradient'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useScreenInsets } from '@/hooks/use-screen-insets'
@@ -18,16 +19,20 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps) {
   const insets = useScreenInsets()
   const { page: pageColor } = usePalette()
 
-  function selectTab(name: string, index: number) {
-    playTapHaptic()
-    // useScrollToTop listens for this event.
-    navigation.emit({
-      type: 'tabPress',
-      target: state.routes[index]?.key,
-      canPreventDefault: true,
-    })
-    if (index !== state.index) navigation.navigate(name)
-  }
+  const selectTab = useCallback(
+    (name: string, index: number) => {
+      const { routes, index: selectedIndex } = navigation.getState()
+      playTapHaptic()
+      // useScrollToTop listens for this event.
+      navigation.emit({
+        type: 'tabPress',
+        target: routes[index]?.key,
+        canPreventDefault: true,
+      })
+      if (index !== selectedIndex) navigation.navigate(name)
+    },
+    [navigation],
+  )
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
@@ -32,8 +33,45 @@ interface Props {
   onSelect(name: keyof TabRoutes, index: number): void
 }
 
-export function TabPill({ selectedIndex, onSelect }: Props) {
+interface TabButtonProps extends Pick<Props, 'onSelect'> {
+  tab: (typeof TABS)[number]
+  index: number
+  isSelected: boolean
+}
+
+const TabButton = memo(function TabButton({
+  tab: { name, icon },
+  index,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
   const { t } = useTranslation()
+  const tone = isSelected ? 'on-accent' : 'muted'
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name, index)}
+      className="flex-1 items-center justify-center"
+    >
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={22}
+        tone={tone}
+      />
+      <AppText
+        size="micro"
+        weight={isSelected ? 'bold' : 'medium'}
+        tone={tone}
+        allowFontScaling={false}
+      >
+        {t(`tabs.${name}`)}
+      </AppText>
+    </Tappable>
+  )
+})
+
+export function TabPill({ selectedIndex, onSelect }: Props) {
   const accentStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -51,33 +89,15 @@ export function TabPill({ selectedIndex, onSelect }: Props) {
         <Animated.View style={[ACCENT_STYLE, accentStyle]}>
           <View className="flex-1 rounded-full bg-accent" />
         </Animated.View>
-        {TABS.map(({ name, icon }, index) => {
-          const isSelected = index === selectedIndex
-          const tone = isSelected ? 'on-accent' : 'muted'
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onSelect(name, index)}
-              className="flex-1 items-center justify-center"
-            >
-              <Icon
-                name={isSelected ? icon : `${icon}-outline`}
-                size={22}
-                tone={tone}
-              />
-              <AppText
-                size="micro"
-                weight={isSelected ? 'bold' : 'medium'}
-                tone={tone}
-                allowFontScaling={false}
-              >
-                {t(`tabs.${name}`)}
-              </AppText>
-            </Tappable>
-          )
-        })}
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            index={index}
+            isSelected={index === selectedIndex}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   )

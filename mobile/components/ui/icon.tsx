@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
 import type { ColorName } from '@second-steep/domain/theme'
+import { memo } from 'react'
 
 import { usePalette } from '@/providers/palette-provider'
 
@@ -12,7 +13,11 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, tone = 'ink' }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'ink',
+}: Props) {
   const palette = usePalette()
   return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />
-}
+})

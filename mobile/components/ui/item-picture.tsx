@@ -1,5 +1,6 @@
 import { cx } from 'class-variance-authority'
 import { Image } from 'expo-image'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { resolveApiUrl } from '@/api/client'
@@ -19,7 +20,7 @@ interface Props {
   className: string
 }
 
-export function ItemPicture({
+export const ItemPicture = memo(function ItemPicture({
   url,
   previewUrl,
   placeholderColor,
@@ -53,4 +54,4 @@ export function ItemPicture({
       )}
     </View>
   )
-}
+})
