@@ -26,7 +26,7 @@ export function Page({
     >
       <title>{`${title} · Second Steep`}</title>
       <header className="flex min-h-11 shrink-0 flex-wrap items-center justify-between gap-3">
-        <div className="min-w-0">
+        <div className="flex-1">
           <h1 className="text-2xl font-bold">{title}</h1>
           {description && <p className="text-sm text-muted">{description}</p>}
         </div>

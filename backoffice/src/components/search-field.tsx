@@ -32,7 +32,7 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className="block h-11 w-full appearance-none rounded-input bg-card px-11 text-base placeholder:text-muted focus-visible:outline-offset-0"
+        className="block h-11 w-full appearance-none text-ellipsis rounded-input bg-card px-11 text-base placeholder:text-muted focus-visible:outline-offset-0"
         {...inputProps}
       />
       {value && (

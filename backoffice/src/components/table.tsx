@@ -22,7 +22,7 @@ interface TableProps<Row> {
 
 function getCellClasses<Row>({ align, className }: Column<Row>): string {
   return cx(
-    'px-3 py-2 first:pl-5 last:pr-5',
+    'px-1.5 py-2 first:pl-4 last:pr-4 lg:px-3 lg:first:pl-5 lg:last:pr-5',
     align === 'right'
       ? 'whitespace-nowrap text-right tabular-nums'
       : 'text-left',

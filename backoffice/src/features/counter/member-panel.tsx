@@ -7,7 +7,7 @@ import { MemberCard } from './member-card'
 import { OpenOrders } from './open-orders'
 import { TillPurchaseForm } from './till-purchase-form'
 
-const GRID_CLASSES = 'grid grid-cols-1 gap-4 md:grid-cols-2'
+const GRID_CLASSES = 'grid grid-cols-1 gap-4 lg:grid-cols-2'
 
 export function MemberPanel({
   memberId,

@@ -43,7 +43,7 @@ export function HoursEditor({ form }: { form: LocationForm }) {
             aria-label={getDayName(day)}
             className="flex items-start py-1.5 pl-4 pr-2"
           >
-            <span className="w-28 shrink-0 text-sm font-medium leading-[3rem]">
+            <span className="w-24 shrink-0 text-sm font-medium leading-[3rem]">
               {getDayName(day)}
             </span>
             <div className="flex min-w-0 flex-1 flex-col gap-1.5">

@@ -34,7 +34,7 @@ export function RangeFields({
         label="Opens"
         isLabelHidden
         type="time"
-        className="w-40"
+        className="w-36"
         error={errors?.open?.message}
         {...register(`hours.${index}.open`)}
       />
@@ -43,18 +43,22 @@ export function RangeFields({
         label="Closes"
         isLabelHidden
         type="time"
-        className="w-40"
+        className="w-36"
         error={errors?.close?.message}
         {...register(`hours.${index}.close`)}
       />
-      <div className="flex h-12 items-center gap-1">
+      <div className="flex h-12 items-center">
         <IconButton
           icon={IoTrashOutline}
           label="Remove hours"
           onClick={() => onRemove(index)}
         />
-        {overnightLabel && <Badge tone="accent">{overnightLabel}</Badge>}
       </div>
+      {overnightLabel && (
+        <div className="flex py-1 lg:py-3">
+          <Badge tone="accent">{overnightLabel}</Badge>
+        </div>
+      )}
     </div>
   )
 }

@@ -79,7 +79,7 @@ function SignInForm() {
       <Button type="submit" size="lg" isLoading={isSubmitting} className="mt-2">
         Sign in
       </Button>
-      <p className="text-center text-[13px] text-muted">
+      <p className="text-balance text-center text-[13px] text-muted">
         Forgotten your password? An owner can reset it.
       </p>
     </form>

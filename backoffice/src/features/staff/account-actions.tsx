@@ -16,7 +16,7 @@ export function AccountActions({ account }: { account: StaffAccount }) {
   const changes = isOwnAccount ? [] : listAccountChanges(account)
 
   return (
-    <div className="flex justify-end gap-1">
+    <div className="flex justify-end gap-1 max-lg:w-60 max-lg:flex-wrap">
       {changes.map((change) => (
         <Button
           key={change.confirmLabel}
