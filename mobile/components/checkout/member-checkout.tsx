@@ -37,6 +37,7 @@ export function MemberCheckout({ user }: { user: User }) {
   if (isChecking || bag.blocker === 'empty') {
     return (
       <StackScreen title={t('title')}>
+        <LocationChangeNotice />
         {isChecking ? <CheckingPayment /> : <EmptyBag />}
       </StackScreen>
     )
