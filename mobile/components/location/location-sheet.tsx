@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { LoadFailure } from '@/components/ui/load-failure'
 import { ModalSheet } from '@/components/ui/modal-sheet'
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton'
-import { useLocations } from '@/hooks/catalog/use-locations'
+import { useCurrentLocation, useLocations } from '@/hooks/catalog/use-locations'
 
 import { FulfilmentForm } from './fulfilment-form'
 
@@ -14,7 +14,9 @@ interface ContentProps {
 
 function SheetContent({ onConfirmed }: ContentProps) {
   const { data: locations, error, refetch } = useLocations()
-  if (locations)
+  // The form reads the bag's location once, and a new bag gets it after this load.
+  const hasLocation = useCurrentLocation() !== undefined
+  if (locations && (hasLocation || locations.length === 0))
     return <FulfilmentForm locations={locations} onConfirmed={onConfirmed} />
   if (error) return <LoadFailure error={error} onRetry={refetch} />
   return (

@@ -6,13 +6,28 @@ import {
   openLocationSheet,
 } from '../support/menu-actions'
 
-test.beforeEach(async ({ page, openApp }) => {
+test('a sheet opened before the first load selects the default location', async ({
+  page,
+  openApp,
+}) => {
+  const sheetOpening = Promise.withResolvers()
+  await page.route('**/locations', async (route) => {
+    await sheetOpening.promise
+    await route.continue()
+  })
   await openApp('/menu')
-  await getMenuRow(page, 'Matcha Latte').waitFor()
-  await openLocationSheet(page)
+  const sheet = await openLocationSheet(page)
+  await sheet.waitFor()
+
+  sheetOpening.resolve()
+
+  await expect(sheet.getByRole('radio', { name: 'Alder Street' })).toBeChecked()
 })
 
-test('choosing Dine in focuses the table number', async ({ page }) => {
+test('choosing Dine in focuses the table number', async ({ page, openApp }) => {
+  await openApp('/menu')
+  await openLocationSheet(page)
+
   await page.getByRole('radio', { name: 'Dine in' }).click()
 
   await expect(page.getByLabel('Table number', { exact: true })).toBeFocused()
@@ -20,8 +35,12 @@ test('choosing Dine in focuses the table number', async ({ page }) => {
 
 test('an offline switch to an uncached menu shows an error until reconnection', async ({
   page,
+  openApp,
   cafe,
 }) => {
+  await openApp('/menu')
+  await getMenuRow(page, 'Matcha Latte').waitFor()
+  await openLocationSheet(page)
   const error = getVisibleText(page, "The Canal Yard menu didn't load")
   await cafe.setFault('offline')
   await confirmLocationSheet(page, { location: 'Canal Yard' })
