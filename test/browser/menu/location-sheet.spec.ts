@@ -10,16 +10,14 @@ test('a sheet opened before the first load selects the default location', async 
   page,
   openApp,
 }) => {
-  const sheetOpening = Promise.withResolvers()
+  const sheet = page.getByRole('dialog')
   await page.route('**/locations', async (route) => {
-    await sheetOpening.promise
+    await sheet.waitFor()
     await route.continue()
   })
   await openApp('/menu')
-  const sheet = await openLocationSheet(page)
-  await sheet.waitFor()
 
-  sheetOpening.resolve()
+  await openLocationSheet(page)
 
   await expect(sheet.getByRole('radio', { name: 'Alder Street' })).toBeChecked()
 })
