@@ -2,10 +2,10 @@ import { SERVER_TIME_HEADER } from '@second-steep/domain/live'
 import { onlineManager } from '@tanstack/react-query'
 import axios, { type AxiosResponse } from 'axios'
 
-import { syncServerClock } from '@/lib/server-clock'
 import { useSessionStore } from '@/stores/session.store'
 
 import { toApiProblem } from './problem'
+import { syncServerClock } from './server-clock'
 
 const REQUEST_TIMEOUT_MS = 15_000
 

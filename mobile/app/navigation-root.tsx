@@ -3,8 +3,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { type PropsWithChildren, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { usePalette } from '@/hooks/use-palette'
 import { useHasRecoveredFromCrash } from '@/providers/crash-boundary'
-import { usePalette } from '@/providers/palette-provider'
 
 import { linkingOptions } from './linking'
 

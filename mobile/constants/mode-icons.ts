@@ -1,9 +1,7 @@
 import type { Mode } from '@second-steep/domain/fulfilment'
 
-import type { IconName } from '@/components/ui/icon'
-
-export const MODE_ICONS: Record<Mode, IconName> = {
+export const MODE_ICONS = {
   pickup: 'storefront-outline',
   dineIn: 'restaurant-outline',
   downstairs: 'arrow-down-circle-outline',
-}
+} as const satisfies Record<Mode, string>

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react'
 
-import { getServerNowMs } from '@/lib/server-clock'
+import { getServerNowMs } from '@/api/server-clock'
 
 const CLOCK_SAMPLE_INTERVAL_MS = 250
 

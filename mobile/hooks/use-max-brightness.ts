@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { AppState } from 'react-native'
 
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 /** Maximizes brightness while the screen is focused and the app is active. */
 export function useMaxBrightness() {

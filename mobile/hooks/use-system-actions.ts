@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 /** Fails when no app on the phone handles the URL. */
 export function useOpenUrl() {

@@ -5,9 +5,9 @@ import { getAdoptedFulfilment, planReorder } from '@second-steep/domain/reorder'
 import { onlineManager, type QueryClient } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 
+import { getMenuQuery } from '@/api/catalog'
 import { toApiProblem } from '@/api/problem'
 import { queryKeys } from '@/api/query-keys'
-import { getMenuQuery } from '@/hooks/catalog/use-catalog'
 import { useBagStore } from '@/stores/bag.store'
 import type { ReorderOutcome } from '@/stores/reorder.store'
 

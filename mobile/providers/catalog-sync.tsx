@@ -2,13 +2,13 @@ import type { CafeLocation } from '@second-steep/domain/contracts/location'
 import { isTakingOrders } from '@second-steep/domain/fulfilment'
 import { useEffect } from 'react'
 
+import { getServerNowMs } from '@/api/server-clock'
 import {
   useCafe,
   useCurrentMenu,
   useRewards,
 } from '@/hooks/catalog/use-catalog'
 import { useLocations } from '@/hooks/catalog/use-locations'
-import { getServerNowMs } from '@/lib/server-clock'
 import { useBagStore } from '@/stores/bag.store'
 
 const OPENING_CHANGE_MARGIN_MS = 1000

@@ -12,8 +12,7 @@ import { ScreenBody } from '@/components/layout/screen-body'
 import { PillButton } from '@/components/ui/pill-button'
 import { StateMessage } from '@/components/ui/state-message'
 import { useMember } from '@/hooks/member/use-member'
-
-import { useServices } from './services-context'
+import { useServices } from '@/hooks/use-services'
 
 const HasRecoveredContext = createContext(false)
 

@@ -1,7 +1,7 @@
-import { useLiveUpdates } from '@/hooks/sync/use-live-updates'
-import { useActiveOrders } from '@/hooks/order/use-member-orders'
 import { usePaymentRecovery } from '@/hooks/checkout/use-payment-recovery'
 import { usePlacedOrderRedirect } from '@/hooks/checkout/use-placed-order-redirect'
+import { useActiveOrders } from '@/hooks/order/use-member-orders'
+import { useLiveUpdates } from '@/hooks/sync/use-live-updates'
 import { usePushMessages } from '@/hooks/sync/use-push-messages'
 import { usePushRegistration } from '@/hooks/sync/use-push-registration'
 

@@ -1,25 +1,15 @@
-import {
-  getColorVariables,
-  type Palette,
-  PALETTES,
-} from '@second-steep/domain/theme'
+import { getColorVariables, PALETTES } from '@second-steep/domain/theme'
 import { StatusBar } from 'expo-status-bar'
 import { colorScheme, vars } from 'nativewind'
-import { createContext, type PropsWithChildren, use, useEffect } from 'react'
+import { type PropsWithChildren, useEffect } from 'react'
 import { useColorScheme, View } from 'react-native'
 
+import { PaletteContext } from '@/hooks/use-palette'
 import { usePreferencesStore } from '@/stores/preferences.store'
 
 const COLOR_VARIABLES = {
   light: vars(getColorVariables(PALETTES.light)),
   dark: vars(getColorVariables(PALETTES.dark)),
-}
-
-const PaletteContext = createContext(PALETTES.light)
-
-/** Token values, for props that take a colour instead of a class name. */
-export function usePalette(): Palette {
-  return use(PaletteContext)
 }
 
 export function PaletteProvider({ children }: PropsWithChildren) {

@@ -8,11 +8,11 @@ import {
 } from 'react-native-safe-area-context'
 
 import { PhoneColumn } from '@/components/layout/phone-column'
+import { ServicesContext } from '@/hooks/use-services'
 import type { AppServices } from '@/services/app-services'
 
 import { CrashBoundary } from './crash-boundary'
 import { PaletteProvider } from './palette-provider'
-import { ServicesContext } from './services-context'
 
 interface Props extends PropsWithChildren {
   services: AppServices

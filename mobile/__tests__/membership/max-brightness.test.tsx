@@ -7,7 +7,7 @@ import { act, render } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
 import { useMaxBrightness } from '@/hooks/use-max-brightness'
-import { ServicesContext } from '@/providers/services-context'
+import { ServicesContext } from '@/hooks/use-services'
 
 const Stack = createNativeStackNavigator()
 const navigation = createNavigationContainerRef()

@@ -12,8 +12,8 @@ import { OrderingNotices } from '@/components/location/ordering-notices'
 import { PillButton } from '@/components/ui/pill-button'
 import { useBagReview } from '@/hooks/bag/use-bag-review'
 import { useLineActions } from '@/hooks/bag/use-line-actions'
-import { useOpenTab } from '@/hooks/use-open-tab'
 import { usePaymentAttempt } from '@/hooks/checkout/use-payment-recovery'
+import { useOpenTab } from '@/hooks/use-open-tab'
 
 export function BagScreen() {
   const { t } = useTranslation('bag')

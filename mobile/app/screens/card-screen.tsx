@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { MembershipCard } from '@/components/card/membership-card'
 import { WalletButton } from '@/components/card/wallet-button'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useMember } from '@/hooks/member/use-member'
 

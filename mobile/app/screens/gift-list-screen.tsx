@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { EmptyGiftList, GiftList } from '@/components/gift/gift-list'
 import { StackFrame } from '@/components/layout/stack-frame'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { useGiftList } from '@/hooks/gift/use-gifts'
 
 export function GiftListScreen() {

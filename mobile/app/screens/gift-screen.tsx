@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { GiftFlow } from '@/components/gift/gift-flow'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { useCafe } from '@/hooks/catalog/use-catalog'
 import { useMember } from '@/hooks/member/use-member'
 

@@ -1,12 +1,12 @@
 import { REFERRAL_BONUS_COINS } from '@second-steep/domain/limits'
 import { useTranslation } from 'react-i18next'
 
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { IllustratedBanner } from '@/components/illustrations/illustrated-banner'
 import { InviteLinkPanel } from '@/components/invite/invite-link-panel'
 import { InviteSteps } from '@/components/invite/invite-steps'
 import { ReferralCounts } from '@/components/invite/referral-counts'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { MemberFallback } from '@/components/ui/member-fallback'
 import { PillButton } from '@/components/ui/pill-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useReferralSummary } from '@/hooks/member/use-referral-summary'

@@ -6,10 +6,10 @@ import { MenuCategories } from '@/components/home/menu-categories'
 import { OrderBanner } from '@/components/home/order-banner'
 import { StaggeredSection } from '@/components/home/staggered-section'
 import { TabScreen } from '@/components/layout/tab-screen'
+import { TabSections } from '@/components/layout/tab-sections'
 import { ClosedNotice } from '@/components/location/closed-notice'
 import { LocationChangeNotice } from '@/components/location/location-change-notice'
 import { LocationChip } from '@/components/location/location-chip'
-import { TabSections } from '@/components/layout/tab-sections'
 import { ActiveOrderCards } from '@/components/tracking/active-order-cards'
 
 export function HomeScreen() {

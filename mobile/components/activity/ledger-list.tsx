@@ -9,17 +9,17 @@ import { Chip } from '@/components/ui/chip'
 import { PagedList } from '@/components/ui/paged-list'
 import { SectionHead } from '@/components/ui/section-head'
 import { StaleNotice } from '@/components/ui/stale-notice'
+import { useMember } from '@/hooks/member/use-member'
 import {
   LEDGER_FILTERS,
   type LedgerFilter,
   useLedger,
 } from '@/hooks/rewards/use-ledger'
-import { useMember } from '@/hooks/member/use-member'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 import { insertMonthTitles, type ListRow } from '@/lib/list-rows'
 
-import { LedgerRow } from './ledger-row'
 import { LedgerFallback } from './ledger-fallback'
+import { LedgerRow } from './ledger-row'
 import { PendingCoins } from './pending-coins'
 
 const isEntry = (row: ListRow | undefined) => typeof row === 'object'

@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { TextButton } from '@/components/ui/text-button'
-import { useClockValue } from '@/hooks/use-clock-value'
 import { type SentCode, useCodeRequest } from '@/hooks/auth/use-sign-in'
+import { useClockValue } from '@/hooks/use-clock-value'
 import { showConfirmationToast } from '@/lib/feedback'
 
 interface Props {

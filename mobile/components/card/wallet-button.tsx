@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { toApiProblem } from '@/api/problem'
 import { FieldError } from '@/components/ui/field-error'
 import { PillButton } from '@/components/ui/pill-button'
-import { useIsOnline } from '@/hooks/use-is-online'
 import { useWalletPass } from '@/hooks/member/use-wallet-pass'
+import { useIsOnline } from '@/hooks/use-is-online'
 
 export function WalletButton() {
   const { t } = useTranslation('card')

@@ -11,9 +11,9 @@ import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { ProgressTrack } from '@/components/ui/progress-track'
 import { Tappable } from '@/components/ui/tappable'
+import { useNextReward } from '@/hooks/rewards/use-reward-offers'
 import { useIsCompact } from '@/hooks/use-is-compact'
 import { useOpenTab } from '@/hooks/use-open-tab'
-import { useNextReward } from '@/hooks/rewards/use-reward-offers'
 import { joinDetails } from '@/lib/text/describe-order'
 
 type NextReward = NonNullable<ReturnType<typeof useNextReward>>

@@ -11,8 +11,8 @@ import { CoinBurst } from '@/components/rewards/coin-burst'
 import { TierEmblem } from '@/components/rewards/tier-emblem'
 import { AppText } from '@/components/ui/app-text'
 import { RoundButton } from '@/components/ui/round-button'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { useTierPromotion } from '@/hooks/rewards/use-tier-promotion'
+import { useAnnouncement } from '@/hooks/use-announcement'
 
 export function TierCelebration({ member }: { member: User }) {
   const { t } = useTranslation(['home', 'common'])

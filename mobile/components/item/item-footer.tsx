@@ -9,8 +9,8 @@ import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { PillButton } from '@/components/ui/pill-button'
 import { QuantityStepper } from '@/components/ui/quantity-stepper'
-import { useIsCompact } from '@/hooks/use-is-compact'
 import type { ItemFormState } from '@/hooks/item/use-item-form'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import { joinDetails } from '@/lib/text/describe-order'
 
 function describeBlocker(form: ItemFormState): string | null {

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BackButton } from '@/components/navigation/back-button'
 import { AppText } from '@/components/ui/app-text'
+import { usePalette } from '@/hooks/use-palette'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
-import { usePalette } from '@/providers/palette-provider'
 
 const styles = StyleSheet.create({
   floating: { pointerEvents: 'box-none' },

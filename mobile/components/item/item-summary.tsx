@@ -11,9 +11,8 @@ import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
 import { Tag } from '@/components/ui/tag'
 import type { ItemFormState } from '@/hooks/item/use-item-form'
-import { joinDetails } from '@/lib/text/describe-order'
-
 import { describeAllergens } from '@/lib/text/describe-allergens'
+import { joinDetails } from '@/lib/text/describe-order'
 
 interface Props {
   entry: MenuEntry

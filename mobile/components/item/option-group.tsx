@@ -15,7 +15,6 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { ChoiceRow } from '@/components/ui/choice-row'
 import { Tag } from '@/components/ui/tag'
-
 import { describeAllergens } from '@/lib/text/describe-allergens'
 
 function OptionPrice({ option }: { option: ModifierOption }) {

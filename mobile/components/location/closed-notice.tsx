@@ -2,8 +2,8 @@ import { isTakingOrders } from '@second-steep/domain/fulfilment'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui/notice'
-import { useIsOnline } from '@/hooks/use-is-online'
 import { useCurrentLocation } from '@/hooks/catalog/use-locations'
+import { useIsOnline } from '@/hooks/use-is-online'
 import { describeReopening } from '@/lib/text/describe-hours'
 
 /** Hidden offline, where the cached opening state can be days old. */

@@ -8,8 +8,8 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { PillButton } from '@/components/ui/pill-button'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { useMenuListProps } from '@/hooks/menu/use-menu-list-props'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useRecentSearchesStore } from '@/stores/recent-searches.store'
 
 import { MenuEntryRow } from './menu-entry-row'

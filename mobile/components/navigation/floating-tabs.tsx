@@ -3,9 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { usePalette } from '@/hooks/use-palette'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 import { playTapHaptic } from '@/lib/feedback'
-import { usePalette } from '@/providers/palette-provider'
 
 import { BagButton } from './bag-button'
 import { TabPill } from './tab-pill'

@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { TextButton } from '@/components/ui/text-button'
 import { useUpdateMember } from '@/hooks/member/use-member'
 import { usePushPermission } from '@/hooks/sync/use-push-permission'
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 export function NotificationsRow({ member }: { member: User }) {
   const { t } = useTranslation('profile')

@@ -6,13 +6,13 @@ import { View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { PillButton } from '@/components/ui/pill-button'
+import { SectionFallback } from '@/components/ui/section-fallback'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useMember } from '@/hooks/member/use-member'
 import { useNextReward } from '@/hooks/rewards/use-reward-offers'
 import { useIsSignedIn } from '@/stores/session.store'
 
 import { CoinBalance } from './coin-balance'
-import { SectionFallback } from '@/components/ui/section-fallback'
 import { TierLadder } from './tier-ladder'
 
 function GuestCard() {

@@ -10,11 +10,11 @@ import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { ProgressTrack } from '@/components/ui/progress-track'
 import { Tappable } from '@/components/ui/tappable'
-import { useIsCompact } from '@/hooks/use-is-compact'
 import {
   useRewardChoices,
   useRewardOffer,
 } from '@/hooks/rewards/use-reward-offers'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import { joinDetails } from '@/lib/text/describe-order'
 import { describeRewardBlocker } from '@/lib/text/describe-reward-blocker'
 import { useIsSignedIn } from '@/stores/session.store'

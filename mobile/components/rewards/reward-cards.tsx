@@ -9,12 +9,12 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Icon } from '@/components/ui/icon'
+import { SectionFallback } from '@/components/ui/section-fallback'
 import { Tappable } from '@/components/ui/tappable'
 import { useRewards } from '@/hooks/catalog/use-catalog'
 import { useBagStore } from '@/stores/bag.store'
 
 import { RewardCard } from './reward-card'
-import { SectionFallback } from '@/components/ui/section-fallback'
 
 /** Explains why the cards count fewer coins than the balance shows. */
 function BagRewardsRow({ rewards }: { rewards: Reward[] }) {

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
-import { usePalette } from '@/providers/palette-provider'
+import { usePalette } from '@/hooks/use-palette'
 
 const SIZE = 208
 const CENTER = SIZE / 2

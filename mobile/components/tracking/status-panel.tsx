@@ -4,8 +4,8 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { Panel } from '@/components/ui/panel'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { useOrderPhase } from '@/hooks/order/use-order-progress'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { describeFulfilment, joinDetails } from '@/lib/text/describe-order'
 
 import { StatusRing } from './status-ring'

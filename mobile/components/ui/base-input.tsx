@@ -1,6 +1,6 @@
 import { use } from 'react'
 
-import { usePalette } from '@/providers/palette-provider'
+import { usePalette } from '@/hooks/use-palette'
 
 import { MAX_FONT_SCALE } from './app-text'
 import { type BaseInputProps, TextInputContext } from './text-input-context'

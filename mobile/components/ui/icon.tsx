@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons'
 import type { ColorName } from '@second-steep/domain/theme'
 import { memo } from 'react'
 
-import { usePalette } from '@/providers/palette-provider'
+import { usePalette } from '@/hooks/use-palette'
 
 export type IconName = keyof typeof Ionicons.glyphMap
 

@@ -1,10 +1,11 @@
 import type { ComponentProps } from 'react'
 
+import { useIsSignedIn } from '@/stores/session.store'
+
 import { LoadFailure } from './load-failure'
 import { SignInPrompt } from './sign-in-prompt'
 import { SkeletonGroup } from './skeleton'
 import { SkeletonPanel } from './skeleton-panel'
-import { useIsSignedIn } from '@/stores/session.store'
 
 interface Props extends ComponentProps<typeof SignInPrompt> {
   query: { error: unknown; refetch(): unknown }

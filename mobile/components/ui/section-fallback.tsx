@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { toApiProblem } from '@/api/problem'
+
 import { Notice } from './notice'
 import { SkeletonBlock, SkeletonGroup } from './skeleton'
 import { TextButton } from './text-button'

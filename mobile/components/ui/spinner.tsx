@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 
 import { useIsSlow } from '@/hooks/use-is-slow'
-import { usePalette } from '@/providers/palette-provider'
+import { usePalette } from '@/hooks/use-palette'
 
 export function Spinner({ tone = 'muted' }: { tone?: ColorName }) {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { Switch, View } from 'react-native'
 
-import { usePalette } from '@/providers/palette-provider'
+import { usePalette } from '@/hooks/use-palette'
 
 import { RowLabel } from './row-label'
 

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { deleteMember } from '@/api/member'
+import { useServices } from '@/hooks/use-services'
 import { signOut } from '@/lib/sign-out'
-import { useServices } from '@/providers/services-context'
 import { useSessionStore } from '@/stores/session.store'
 
 export function useSignOut() {

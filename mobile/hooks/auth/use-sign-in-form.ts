@@ -4,9 +4,8 @@ import { createPhoneSchema } from '@second-steep/domain/phone'
 import { useForm } from 'react-hook-form'
 import * as z from 'zod'
 
-import { usePreferencesStore } from '@/stores/preferences.store'
-
 import { useCafe } from '@/hooks/catalog/use-catalog'
+import { usePreferencesStore } from '@/stores/preferences.store'
 
 export function useSignInForm() {
   const country = useCafe().data?.country

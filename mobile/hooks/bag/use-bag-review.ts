@@ -10,12 +10,11 @@ import { calculateCoinsSpent } from '@second-steep/domain/rewards'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useBagStore } from '@/stores/bag.store'
-
 import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
-import { useIsOnline } from '@/hooks/use-is-online'
 import { useCurrentLocation } from '@/hooks/catalog/use-locations'
 import { useMember } from '@/hooks/member/use-member'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { useBagStore } from '@/stores/bag.store'
 
 /** Null until everything that the bag's lines depend on has loaded. */
 function useReviewContext(hasRewardLines: boolean): ReviewContext | null {

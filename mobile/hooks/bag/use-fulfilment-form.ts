@@ -10,10 +10,10 @@ import type { Mode } from '@second-steep/domain/fulfilment'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useForm, useWatch } from 'react-hook-form'
 
-import { useBagStore } from '@/stores/bag.store'
-
-import { getMenuIndex, getMenuQuery } from '@/hooks/catalog/use-catalog'
+import { getMenuQuery } from '@/api/catalog'
+import { getMenuIndex } from '@/hooks/catalog/use-catalog'
 import { useCurrentLocation } from '@/hooks/catalog/use-locations'
+import { useBagStore } from '@/stores/bag.store'
 
 function resolveMode(location: CafeLocation | undefined, mode: Mode): Mode {
   return location?.modes.includes(mode) ? mode : (location?.modes[0] ?? mode)

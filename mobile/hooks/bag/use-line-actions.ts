@@ -4,10 +4,9 @@ import type { Reward } from '@second-steep/domain/contracts/reward'
 import { priceLine } from '@second-steep/domain/pricing'
 import { useState } from 'react'
 
+import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 import { playTapHaptic } from '@/lib/feedback'
 import { useBagStore } from '@/stores/bag.store'
-
-import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 
 interface Removal {
   line: BagLine

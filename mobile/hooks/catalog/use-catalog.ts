@@ -1,8 +1,8 @@
 import type { Menu } from '@second-steep/domain/contracts/menu'
 import { buildMenuIndex, type MenuIndex } from '@second-steep/domain/menu-index'
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 
-import { fetchCafe, fetchMenu, fetchRewards } from '@/api/catalog'
+import { fetchCafe, fetchRewards, getMenuQuery } from '@/api/catalog'
 import { queryKeys } from '@/api/query-keys'
 import { useBagStore } from '@/stores/bag.store'
 
@@ -15,13 +15,6 @@ export function getMenuIndex(menu: Menu): MenuIndex {
   const menuIndex = menuIndexes.get(menu) ?? buildMenuIndex(menu)
   menuIndexes.set(menu, menuIndex)
   return menuIndex
-}
-
-export function getMenuQuery(locationId: string | null) {
-  return queryOptions({
-    queryKey: [...queryKeys.menu, locationId],
-    queryFn: locationId ? () => fetchMenu(locationId) : skipToken,
-  })
 }
 
 /** The menu of the bag's location. Render from `menu`, not from `error`. */

@@ -13,6 +13,7 @@ import * as z from 'zod'
 
 import { type BagReview, useBagReview } from '@/hooks/bag/use-bag-review'
 import { useCafe } from '@/hooks/catalog/use-catalog'
+
 import { usePaymentChoice } from './use-payment-choice'
 import { usePlaceOrder } from './use-place-order'
 

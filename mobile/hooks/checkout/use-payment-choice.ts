@@ -6,10 +6,9 @@ import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { queryKeys } from '@/api/query-keys'
-import { useServices } from '@/providers/services-context'
-import { useCheckoutStore } from '@/stores/checkout.store'
-
 import { useSavedCards } from '@/hooks/member/use-saved-cards'
+import { useServices } from '@/hooks/use-services'
+import { useCheckoutStore } from '@/stores/checkout.store'
 
 export function usePaymentChoice() {
   const { cardEntry } = useServices()

@@ -4,10 +4,9 @@ import { useEffect } from 'react'
 
 import { fetchOrderByKey } from '@/api/checkout'
 import { queryKeys } from '@/api/query-keys'
+import { useMember } from '@/hooks/member/use-member'
 import { settlePayment } from '@/lib/settle-payment'
 import { clearCheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
-
-import { useMember } from '@/hooks/member/use-member'
 
 const LOOKUP_INTERVAL_MS = 3000
 

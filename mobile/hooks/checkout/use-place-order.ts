@@ -7,12 +7,11 @@ import { useQueryClient } from '@tanstack/react-query'
 import { isAxiosError } from 'axios'
 
 import { toApiProblem } from '@/api/problem'
+import { useUpdateMember } from '@/hooks/member/use-member'
+import { useServices } from '@/hooks/use-services'
 import { submitPayment } from '@/lib/submit-payment'
-import { useServices } from '@/providers/services-context'
 import type { CardEntry } from '@/services/card-entry'
 import { type CheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
-
-import { useUpdateMember } from '@/hooks/member/use-member'
 
 interface Purchase {
   request: Omit<OrderRequest, 'payment'>

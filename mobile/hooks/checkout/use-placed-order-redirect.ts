@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useOpenTab } from '@/hooks/use-open-tab'
 import { playSuccessHaptic, showConfirmationToast } from '@/lib/feedback'
 import { useCheckoutStore } from '@/stores/checkout.store'
-
-import { useOpenTab } from '@/hooks/use-open-tab'
 
 /** Replaces Checkout with tracking when a payment succeeds, even a late one. */
 export function usePlacedOrderRedirect() {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { createPassLink } from '@/api/member'
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 /** The system opens the pass by a short-lived link, as it cannot send a header. */
 export function useWalletPass() {

@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native'
 
 import { queryKeys } from '@/api/query-keys'
 import { GUTTER } from '@/constants/layout'
-
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 

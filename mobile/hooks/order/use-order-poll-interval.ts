@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 
-import { useIsLive } from '@/hooks/sync/use-live-updates'
 import { useMember } from '@/hooks/member/use-member'
+import { useIsLive } from '@/hooks/sync/use-live-updates'
 import { usePushPermission } from '@/hooks/sync/use-push-permission'
 
 const POLL_INTERVAL_MS = 30_000

@@ -4,7 +4,8 @@ import { useQuery } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { useMemo } from 'react'
 
-import { getMenuQuery } from '@/hooks/catalog/use-catalog'
+import { getMenuQuery } from '@/api/catalog'
+
 import { useUsuals } from './use-member-orders'
 
 /** The member's usual order, with what its available lines cost today. */

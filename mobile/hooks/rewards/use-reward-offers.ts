@@ -8,11 +8,10 @@ import {
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useBagStore } from '@/stores/bag.store'
-
 import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
 import { useMember } from '@/hooks/member/use-member'
 import { useUsuals } from '@/hooks/order/use-member-orders'
+import { useBagStore } from '@/stores/bag.store'
 
 /** Null for a guest. The line `ignoredLineId` counts as not in the bag. */
 export function useRewardOffer(reward: Reward, ignoredLineId?: string) {

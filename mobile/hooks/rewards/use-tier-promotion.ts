@@ -4,8 +4,8 @@ import { isHigherTier, type Tier, TIERS } from '@second-steep/domain/coins'
 import type { User } from '@second-steep/domain/contracts/user'
 import { useEffect, useState } from 'react'
 
+import { useServices } from '@/hooks/use-services'
 import { playSuccessHaptic } from '@/lib/feedback'
-import { useServices } from '@/providers/services-context'
 
 /**
  * Reports each new highest tier once, when the screen is focused. The tier

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { queryKeys } from '@/api/query-keys'
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 /** A push is a cue to refetch, and a tap on it opens its order. */
 export function usePushMessages() {

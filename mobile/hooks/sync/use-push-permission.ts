@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 
 import { queryKeys } from '@/api/query-keys'
-import { useServices } from '@/providers/services-context'
+import { useServices } from '@/hooks/use-services'
 
 /** Once `permission` is granted, usePushRegistration sends the push token. */
 export function usePushPermission() {

@@ -3,11 +3,11 @@ import { useEffect } from 'react'
 
 import { updateMember } from '@/api/member'
 import { queryKeys } from '@/api/query-keys'
-import { useServices } from '@/providers/services-context'
+import { useIsOnline } from '@/hooks/use-is-online'
+import { useServices } from '@/hooks/use-services'
 import type { PushChannel } from '@/services/push-channel'
 import { useSessionStore } from '@/stores/session.store'
 
-import { useIsOnline } from '@/hooks/use-is-online'
 import { usePushPermission } from './use-push-permission'
 
 const MAX_RETRIES = 3

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs'
 import { t } from 'i18next'
 
-import { getServerNowMs } from '@/lib/server-clock'
+import { getServerNowMs } from '@/api/server-clock'
 
 type Timestamp = string | number
 
