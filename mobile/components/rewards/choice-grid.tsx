@@ -38,11 +38,13 @@ export function ChoiceGrid({
   const insets = useScreenInsets()
   const SheetScrollView = useBottomSheetScrollableCreator()
   const listRef = useRef<FlashListRef<GridCell>>(null)
+  // Fixed at mount, so that pressing a tile does not scroll the visible grid.
+  const [targetItemId] = useState(initialItemId)
   const [isLoaded, setIsLoaded] = useState(false)
   // The sheet holds its list at offset 0 until it is expanded.
   const canScroll = useIsSheetExpanded() && isLoaded
   const initialIndex = cells.findIndex(
-    (cell) => typeof cell !== 'string' && cell.entry.id === initialItemId,
+    (cell) => typeof cell !== 'string' && cell.entry.id === targetItemId,
   )
 
   useEffect(() => {
