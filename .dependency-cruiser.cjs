@@ -8,6 +8,14 @@ function forbidImports(name, from, to) {
 module.exports = {
   forbidden: [
     forbidImports('no-cycles', {}, { circular: true }),
+    {
+      ...forbidImports(
+        'no-cycles-between-server-features',
+        { path: '^server/src/.' },
+        { circular: true },
+      ),
+      scope: 'folder',
+    },
     forbidImports('no-unresolved-imports', {}, { couldNotResolve: true }),
     forbidImports(
       'shipped-code-imports-no-tooling',

@@ -64,6 +64,7 @@ export const settingsSchema = z.object({
   CODES_PER_PHONE_AND_ADDRESS_PER_DAY: countSchema.default(10),
   CODES_PER_PHONE_PER_DAY: countSchema.default(30),
   CODES_PER_ADDRESS_PER_HOUR: countSchema.default(120),
+  STAFF_SESSION_IDLE_DAYS: countSchema.max(36_500).default(30),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')

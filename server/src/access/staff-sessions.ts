@@ -1,11 +1,10 @@
 import type { StaffRole } from '@second-steep/domain/contracts/staff/account'
 
 import type { ServerContext } from '../context'
-import { addMilliseconds, HOUR_MS } from '../time'
+import { addMilliseconds, DAY_MS } from '../time'
 import { hashSessionToken } from './session-token'
 
 export const STAFF_COOKIE_NAME = 'staff_session'
-export const STAFF_SESSION_LIFETIME_MS = 30 * 24 * HOUR_MS
 
 export interface SignedInStaff {
   id: string
@@ -29,14 +28,31 @@ export function findStaffByToken(
     .executeTakeFirst()
 }
 
+export function getStaffSessionExpiry({
+  clock,
+  settings,
+}: ServerContext): Date {
+  return addMilliseconds(clock.now(), settings.STAFF_SESSION_IDLE_DAYS * DAY_MS)
+}
+
 /** Restarts the session's lifetime, so a device in use stays signed in. */
 export async function renewStaffSession(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   { sessionTokenHash }: SignedInStaff,
 ): Promise<void> {
-  await database
+  await context.database
     .updateTable('staffSessions')
-    .set({ expiresAt: addMilliseconds(clock.now(), STAFF_SESSION_LIFETIME_MS) })
+    .set({ expiresAt: getStaffSessionExpiry(context) })
     .where('tokenHash', '=', sessionTokenHash)
+    .execute()
+}
+
+export async function deleteExpiredSessions({
+  database,
+  clock,
+}: ServerContext): Promise<void> {
+  await database
+    .deleteFrom('staffSessions')
+    .where('expiresAt', '<=', clock.now())
     .execute()
 }

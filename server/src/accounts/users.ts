@@ -10,7 +10,7 @@ import { foldText } from '@second-steep/domain/text'
 import type { NotNull } from 'kysely'
 
 import type { Database } from '../database/database'
-import type { MemberRow } from '../database/tables/accounts'
+import type { MemberRow, UserRow } from '../database/tables/accounts'
 
 /** 12 digits with no leading zero, which tills and spreadsheets would drop. */
 function createMemberCode(): string {

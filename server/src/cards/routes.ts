@@ -5,7 +5,7 @@ import * as z from 'zod'
 import { getMember } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal } from '../http/refusal'
 import { deleteSavedCards, listSavedCards } from './saved-cards'
 
 export function registerSavedCardRoutes(
@@ -38,7 +38,7 @@ export function registerSavedCardRoutes(
         .transaction()
         .execute((transaction) => deleteSavedCards(transaction, filter))
       if (deletedCount === 0) {
-        throw new Refusal('notFound', "We couldn't find that card.")
+        throw createNotFoundRefusal('card')
       }
       return reply.status(204).send()
     },

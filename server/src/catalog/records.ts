@@ -1,5 +1,5 @@
 import type { Transaction } from '../database/database'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal, Refusal } from '../http/refusal'
 
 const RECORD_LABELS = {
   categories: 'category',
@@ -13,10 +13,6 @@ const RECORD_LABELS = {
 
 export type ArchivableTable = 'categories' | 'menuItems' | 'modifierGroups'
 type VersionedTable = ArchivableTable | 'locations' | 'rewards'
-
-function createNotFoundRefusal(label: string): Refusal {
-  return new Refusal('notFound', `We couldn't find that ${label}.`)
-}
 
 export function requireRecord<Row>(
   record: Row | undefined,

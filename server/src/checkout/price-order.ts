@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { createLineDraft } from '@second-steep/domain/bag'
 import type {
   OrderRequest,
   TotalChangedDetails,
@@ -27,7 +28,7 @@ import {
 } from '@second-steep/domain/rewards'
 
 import type { CatalogSnapshot } from '../catalog-cache/snapshot'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal, Refusal } from '../http/refusal'
 import { assertNoLineProblems } from './line-problems'
 
 export interface PricedOrder {
@@ -55,31 +56,13 @@ function assertLocationServes(location: CafeLocation, request: OrderRequest) {
   }
 }
 
-export function toOrderLine({
-  entry,
-  options,
-  reward,
-  ...line
-}: PricedLine): OrderLine {
+export function toOrderLine(line: PricedLine): OrderLine {
   return {
     id: randomUUID(),
-    itemId: entry.id,
-    name: entry.name,
-    thumbnailUrl: entry.thumbnailUrl,
-    qty: line.qty,
-    optionIds: options.map(({ id }) => id),
-    options: options.map(({ id, name, priceDeltaCents }) => ({
-      id,
-      name,
-      priceDeltaCents,
-    })),
-    request: line.request,
-    menuPriceCents: entry.priceCents,
-    unitCents: line.unitCents,
-    isReward: reward !== null,
-    rewardId: reward?.id ?? null,
-    rewardClass: reward?.rewardClass ?? null,
-    costCoins: reward?.costCoins ?? 0,
+    ...createLineDraft(line),
+    menuPriceCents: line.entry.priceCents,
+    rewardClass: line.reward?.rewardClass ?? null,
+    costCoins: line.reward?.costCoins ?? 0,
   }
 }
 
@@ -130,8 +113,7 @@ export function priceOrder(
   now: Date,
 ): PricedOrder {
   const locationCatalog = catalog.locations.get(request.locationId)
-  if (!locationCatalog)
-    throw new Refusal('notFound', "We couldn't find that cafe.")
+  if (!locationCatalog) throw createNotFoundRefusal('cafe')
   const location = locationCatalog.getLocation(now)
   assertLocationServes(location, request)
 

@@ -1,5 +1,6 @@
 import type { PaymentRequest } from '@second-steep/domain/contracts/checkout'
 import { formatCents } from '@second-steep/domain/money'
+import { isBelowMinimumCharge } from '@second-steep/domain/payment-choice'
 
 import { isCardExpired } from '../cards/card-expiry'
 import type { ServerContext } from '../context'
@@ -53,7 +54,7 @@ export async function resolvePayment(
   if (totalCents === 0) return null
 
   const { minimumChargeCents } = context.payments
-  if (totalCents < minimumChargeCents) {
+  if (isBelowMinimumCharge(totalCents, minimumChargeCents)) {
     throw new Refusal(
       'belowMinimumCharge',
       `The smallest card payment is ${formatCents(minimumChargeCents)}. Add an item or change the tip.`,

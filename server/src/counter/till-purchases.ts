@@ -11,7 +11,7 @@ import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
 import type { StaffTables } from '../database/tables/staff'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal, Refusal } from '../http/refusal'
 import { postLedgerEntries } from '../ledger/post-entries'
 import { getRemainingTillCents, lockCounterMember } from './member-queries'
 
@@ -23,9 +23,7 @@ async function getLocationName(
     .selectFrom('locations')
     .select('name')
     .where('id', '=', locationId)
-    .executeTakeFirstOrThrow(
-      () => new Refusal('notFound', "We couldn't find that location."),
-    )
+    .executeTakeFirstOrThrow(() => createNotFoundRefusal('location'))
   return name
 }
 

@@ -2,7 +2,13 @@ import { sql } from 'kysely'
 
 import type { Transaction } from './database'
 
-const LOCK_NAMESPACES = { phone: 1, address: 2, pushToken: 3 }
+const LOCK_NAMESPACES = {
+  phone: 1,
+  address: 2,
+  pushToken: 3,
+  staffEmail: 4,
+  staffRole: 5,
+}
 
 /**
  * Locks a value that may have no row yet, until the transaction ends. Sign-in,

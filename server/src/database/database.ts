@@ -32,6 +32,9 @@ export type Transaction = KyselyTransaction<Tables>
 
 export const CONNECTION_TIMEOUT_MS = 5000
 
+// Releases the row locks of a server whose host vanished mid-transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000
+
 export function createPool(
   databaseUrl: string,
   maxConnections: number,
@@ -42,6 +45,7 @@ export function createPool(
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   })
   // Without both listeners, a dropped connection is an uncaught exception.
   const logError = (err: Error) =>

@@ -1,15 +1,13 @@
 import { type Expression, type SqlBool, sql } from 'kysely'
 import { Temporal } from 'temporal-polyfill'
 
+import { getDayStart } from '../time'
+
 /** Calendar days as YYYY-MM-DD, both inclusive, in `timeZone`. */
 export interface DayRange {
   from: string
   to: string
   timeZone: string
-}
-
-function getDayStart(date: Temporal.PlainDate, timeZone: string): Date {
-  return new Date(date.toZonedDateTime(timeZone).epochMilliseconds)
 }
 
 /** Compares `column` with two instants, so its index applies. */

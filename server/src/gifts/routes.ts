@@ -16,7 +16,7 @@ import { parseAllowedPhone } from '../accounts/allowed-phone'
 import type { ServerContext } from '../context'
 import { selectPage } from '../database/paging'
 import type { App } from '../http/app'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal } from '../http/refusal'
 import { selectGifts, toGift } from './gift-queries'
 import { sendGift } from './send-gift'
 
@@ -107,9 +107,7 @@ export function registerGiftRoutes(app: App, context: ServerContext): void {
         .where('id', '=', request.params.id)
         .where('toUserId', '=', getMember(request).id)
         .returning('id')
-        .executeTakeFirstOrThrow(
-          () => new Refusal('notFound', "We couldn't find that gift."),
-        )
+        .executeTakeFirstOrThrow(() => createNotFoundRefusal('gift'))
       return reply.status(204).send()
     },
   )

@@ -16,9 +16,9 @@ import type { GiftRow } from '../database/tables/gifts'
 import { RateLimitRefusal } from '../http/rate-limit'
 import { Refusal } from '../http/refusal'
 import { type LedgerPosting, postLedgerEntries } from '../ledger/post-entries'
-import { addMilliseconds, getLocalDate, HOUR_MS } from '../time'
+import { addMilliseconds, DAY_MS, getDayStart, getLocalDate } from '../time'
 
-const GIFT_LIFETIME_MS = GIFT_EXPIRY_DAYS * 24 * HOUR_MS
+const GIFT_LIFETIME_MS = GIFT_EXPIRY_DAYS * DAY_MS
 
 interface GiftDraft {
   fromUserId: string
@@ -64,22 +64,19 @@ async function assertUnderDailyLimit(
   timeZone: string,
 ) {
   const today = getLocalDate(now, timeZone)
-  const dayStartMs = today.toZonedDateTime(timeZone).epochMilliseconds
-  const dayEndMs = today
-    .add({ days: 1 })
-    .toZonedDateTime(timeZone).epochMilliseconds
+  const dayEnd = getDayStart(today.add({ days: 1 }), timeZone)
   const giftsToday = await transaction
     .selectFrom('gifts')
     .select('id')
     .where('fromUserId', '=', senderId)
-    .where('createdAt', '>=', new Date(dayStartMs))
-    .where('createdAt', '<', new Date(dayEndMs))
+    .where('createdAt', '>=', getDayStart(today, timeZone))
+    .where('createdAt', '<', dayEnd)
     .execute()
   if (giftsToday.length >= MAX_GIFTS_PER_DAY) {
     throw new RateLimitRefusal(
       'giftLimitReached',
       `You can send ${MAX_GIFTS_PER_DAY} gifts a day.`,
-      dayEndMs - now.getTime(),
+      dayEnd.getTime() - now.getTime(),
     )
   }
 }

@@ -10,3 +10,7 @@ export class Refusal extends Error {
     super(message)
   }
 }
+
+export function createNotFoundRefusal(label: string): Refusal {
+  return new Refusal('notFound', `We couldn't find that ${label}.`)
+}

@@ -1,12 +1,12 @@
 import { sql } from 'kysely'
 
+import { deleteExpiredSessions } from '../access/staff-sessions'
 import type { ServerContext } from '../context'
 import { expireHeldGifts } from '../gifts/held-gifts'
 import { expireOrders } from '../orders/expire-orders'
 import { retryRefunds } from '../payments/attempt-refund'
 import { recoverCharges } from '../payments/recover-charges'
 import { deleteOldSignInRecords } from '../sign-in/rate-limits'
-import { deleteExpiredSessions } from '../staff/sign-in'
 import { deleteExpiredFailures } from '../staff/sign-in-throttle'
 import { repeatTask } from './repeat-task'
 

@@ -2,7 +2,7 @@ import type { Order, OrderRefund } from '@second-steep/domain/contracts/order'
 
 import type { Database } from '../database/database'
 import type { OrderRow } from '../database/tables/orders'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal, Refusal } from '../http/refusal'
 
 interface RefundColumns {
   refundStatus?: OrderRefund['status'] | null
@@ -73,7 +73,7 @@ export function toOrder(row: OrderRow & RefundColumns): Order {
 }
 
 export function createOrderNotFound(): Refusal {
-  return new Refusal('notFound', "We couldn't find that order.")
+  return createNotFoundRefusal('order')
 }
 
 export async function getOrder(

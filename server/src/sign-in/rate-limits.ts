@@ -1,50 +1,12 @@
 import { SIGN_IN_RESEND_SECONDS } from '@second-steep/domain/limits'
-import type { RefusalCode } from '@second-steep/domain/refusal'
 
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
-import { RateLimitRefusal } from '../http/rate-limit'
+import { assertWithinLimits, type RateLimit } from '../http/rate-limit'
 import type { Settings } from '../settings'
-import { addMilliseconds, HOUR_MS } from '../time'
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../time'
 
-const DAY_MS = 24 * HOUR_MS
 const MAX_FAILURES_PER_PHONE_PER_HOUR = 10
-
-// Events further in the future are ignored, so a clock correction locks nobody out.
-const MAX_CLOCK_SKEW_MS = 10_000
-
-/** At most `maxCount` of `events` may fall within any `windowMs`. */
-interface RateLimit {
-  events: { createdAt: Date }[]
-  maxCount: number
-  windowMs: number
-  code: RefusalCode
-  reason: string
-}
-
-/** The time until another event is allowed; 0 or less when it is allowed now. */
-function calculateDelayMs(
-  { events, maxCount, windowMs }: RateLimit,
-  now: Date,
-) {
-  const limitingAgeMs = events
-    .map(({ createdAt }) => now.getTime() - createdAt.getTime())
-    .filter((ageMs) => ageMs > -MAX_CLOCK_SKEW_MS)
-    .sort((a, b) => a - b)
-    .at(maxCount - 1)
-  return limitingAgeMs === undefined ? 0 : windowMs - limitingAgeMs
-}
-
-/** Refuses with the exceeded limit that has the longest delay. */
-function assertWithinLimits(limits: RateLimit[], now: Date) {
-  const [exceeded] = limits
-    .map((limit) => ({ ...limit, delayMs: calculateDelayMs(limit, now) }))
-    .filter(({ delayMs }) => delayMs > 0)
-    .sort((a, b) => b.delayMs - a.delayMs)
-  if (exceeded) {
-    throw new RateLimitRefusal(exceeded.code, exceeded.reason, exceeded.delayMs)
-  }
-}
 
 async function loadFailureLimit(
   transaction: Transaction,

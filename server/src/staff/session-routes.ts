@@ -11,10 +11,10 @@ import {
   renewStaffSession,
   type SignedInStaff,
   STAFF_COOKIE_NAME,
-  STAFF_SESSION_LIFETIME_MS,
 } from '../access/staff-sessions'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
+import { DAY_MS } from '../time'
 import { signInStaff } from './sign-in'
 
 function toStaffSession(staff: SignedInStaff | undefined): StaffSession {
@@ -29,7 +29,7 @@ export function registerSessionRoutes(app: App, context: ServerContext): void {
     httpOnly: true,
     sameSite: 'strict',
     secure: context.settings.PUBLIC_URL.startsWith('https:'),
-    maxAge: STAFF_SESSION_LIFETIME_MS / 1000,
+    maxAge: (context.settings.STAFF_SESSION_IDLE_DAYS * DAY_MS) / 1000,
   } as const
 
   app.post(

@@ -1,9 +1,9 @@
 import type { ServerContext } from '../context'
 import type { Database } from '../database/database'
-import { Refusal } from '../http/refusal'
+import { assertWithinLimits } from '../http/rate-limit'
 import { addMilliseconds, MINUTE_MS } from '../time'
 
-const WINDOW_MINUTES = 15
+const WINDOW_MS = 15 * MINUTE_MS
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10
 const MAX_FAILURES_PER_ADDRESS = 50
 // Higher than one address can reach, so it cannot lock the cafe out.
@@ -15,34 +15,36 @@ export interface SignInAttempt {
   createdAt: Date
 }
 
-function getWindowStart(now: Date): Date {
-  return addMilliseconds(now, -WINDOW_MINUTES * MINUTE_MS)
-}
-
 export async function assertNotThrottled(
   database: Database,
   { email, address, createdAt }: SignInAttempt,
 ): Promise<void> {
   const failures = await database
     .selectFrom('staffSignInFailures')
-    .select(['email', 'address'])
+    .select(['email', 'address', 'createdAt'])
     .where((eb) => eb.or({ email, address }))
-    .where('createdAt', '>', getWindowStart(createdAt))
     .execute()
   const byEmail = failures.filter((failure) => failure.email === email)
   const byAddress = failures.filter((failure) => failure.address === address)
   const byBoth = byEmail.filter((failure) => failure.address === address)
 
-  if (
-    byBoth.length >= MAX_FAILURES_PER_EMAIL_AND_ADDRESS ||
-    byAddress.length >= MAX_FAILURES_PER_ADDRESS ||
-    byEmail.length >= MAX_FAILURES_PER_EMAIL
-  ) {
-    throw new Refusal(
-      'tooManySignIns',
-      `Too many wrong passwords. Try again in ${WINDOW_MINUTES} minutes.`,
-    )
-  }
+  const limit = {
+    windowMs: WINDOW_MS,
+    code: 'tooManySignIns',
+    reason: 'Too many wrong passwords.',
+  } as const
+  assertWithinLimits(
+    [
+      {
+        ...limit,
+        events: byBoth,
+        maxCount: MAX_FAILURES_PER_EMAIL_AND_ADDRESS,
+      },
+      { ...limit, events: byAddress, maxCount: MAX_FAILURES_PER_ADDRESS },
+      { ...limit, events: byEmail, maxCount: MAX_FAILURES_PER_EMAIL },
+    ],
+    createdAt,
+  )
 }
 
 export async function deleteExpiredFailures({
@@ -51,6 +53,6 @@ export async function deleteExpiredFailures({
 }: ServerContext): Promise<void> {
   await database
     .deleteFrom('staffSignInFailures')
-    .where('createdAt', '<=', getWindowStart(clock.now()))
+    .where('createdAt', '<=', addMilliseconds(clock.now(), -WINDOW_MS))
     .execute()
 }

@@ -1,14 +1,13 @@
 import { hash, verify } from '@node-rs/argon2'
 import type { StaffCredentials } from '@second-steep/domain/contracts/staff/account'
-import { sql } from 'kysely'
 
 import { createSessionToken, hashSessionToken } from '../access/session-token'
-import { STAFF_SESSION_LIFETIME_MS } from '../access/staff-sessions'
+import { getStaffSessionExpiry } from '../access/staff-sessions'
 import type { ServerContext } from '../context'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Database, Transaction } from '../database/database'
 import { getNetworkKey } from '../http/network-key'
 import { Refusal } from '../http/refusal'
-import { addMilliseconds } from '../time'
 import { assertNotThrottled, type SignInAttempt } from './sign-in-throttle'
 
 /** Returns the stored hash that `password` matches, else null. */
@@ -35,6 +34,7 @@ async function createSession(
   transaction: Transaction,
   { email, createdAt }: SignInAttempt,
   verifiedHash: string,
+  expiresAt: Date,
 ): Promise<string | null> {
   const account = await transaction
     .selectFrom('staffAccounts')
@@ -53,7 +53,7 @@ async function createSession(
       tokenHash: hashSessionToken(token),
       staffId: account.id,
       createdAt,
-      expiresAt: addMilliseconds(createdAt, STAFF_SESSION_LIFETIME_MS),
+      expiresAt,
     })
     .execute()
   return token
@@ -61,10 +61,11 @@ async function createSession(
 
 /** Returns the token of a new session. */
 export async function signInStaff(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   credentials: StaffCredentials,
   address: string,
 ): Promise<string> {
+  const { database, clock } = context
   const attempt = {
     email: credentials.email,
     address: getNetworkKey(address),
@@ -75,12 +76,16 @@ export async function signInStaff(
 
   const token = await database.transaction().execute(async (transaction) => {
     // Checked again under a lock, so parallel attempts cannot exceed the limit.
-    await sql`select pg_advisory_xact_lock(hashtext(${attempt.email}))`.execute(
-      transaction,
-    )
+    await acquireAdvisoryLock(transaction, 'staffEmail', attempt.email)
     await assertNotThrottled(transaction, attempt)
     const token =
-      verifiedHash && (await createSession(transaction, attempt, verifiedHash))
+      verifiedHash &&
+      (await createSession(
+        transaction,
+        attempt,
+        verifiedHash,
+        getStaffSessionExpiry(context),
+      ))
     if (!token)
       await transaction
         .insertInto('staffSignInFailures')
@@ -95,14 +100,4 @@ export async function signInStaff(
     )
   }
   return token
-}
-
-export async function deleteExpiredSessions({
-  database,
-  clock,
-}: ServerContext): Promise<void> {
-  await database
-    .deleteFrom('staffSessions')
-    .where('expiresAt', '<=', clock.now())
-    .execute()
 }

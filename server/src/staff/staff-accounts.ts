@@ -9,8 +9,9 @@ import { sql } from 'kysely'
 import type { SignedInStaff } from '../access/staff-sessions'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
+import { acquireAdvisoryLock } from '../database/advisory-lock'
 import type { Database, Transaction } from '../database/database'
-import { Refusal } from '../http/refusal'
+import { createNotFoundRefusal, Refusal } from '../http/refusal'
 
 const ACCOUNT_COLUMNS = [
   'id',
@@ -70,9 +71,7 @@ function updateAccountRow(
     .set(values)
     .where('id', '=', staffId)
     .returning(ACCOUNT_COLUMNS)
-    .executeTakeFirstOrThrow(
-      () => new Refusal('notFound', "We couldn't find that staff account."),
-    )
+    .executeTakeFirstOrThrow(() => createNotFoundRefusal('staff account'))
 }
 
 function describeUpdate(name: string, update: StaffAccountUpdate): string {
@@ -89,9 +88,7 @@ export function updateStaffAccount(
   const now = clock.now()
   return database.transaction().execute(async (transaction) => {
     // Without the lock, two owners could disable each other at the same time.
-    await sql`select pg_advisory_xact_lock(hashtext('staff_owners'))`.execute(
-      transaction,
-    )
+    await acquireAdvisoryLock(transaction, 'staffRole', 'owner')
     const account = await updateAccountRow(
       transaction,
       staffId,

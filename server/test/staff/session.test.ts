@@ -17,6 +17,7 @@ const server = await startTestServer({
   environment: {
     PUBLIC_URL: 'https://cafe.example.com',
     TRUSTED_PROXIES: '127.0.0.1',
+    STAFF_SESSION_IDLE_DAYS: undefined,
   },
 })
 const owner = await server.createStaff('owner')

@@ -4,9 +4,9 @@ import {
 } from '@second-steep/domain/refusal'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
-import { isDatabaseUnavailable, isDataException } from '../database/errors'
-import { RateLimitRefusal } from './rate-limit'
-import { Refusal } from './refusal'
+import { isDatabaseUnavailable, isDataException } from './database/errors'
+import { RateLimitRefusal } from './http/rate-limit'
+import { Refusal } from './http/refusal'
 
 function convertToRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error
