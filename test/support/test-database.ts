@@ -5,10 +5,10 @@ import {
   getDatabaseUrl,
 } from '../../dev/server/local-database'
 
-const executeSql = (statement) =>
+const executeSql = (statement: string) =>
   executeAdminStatement(getDatabaseUrl('postgres'), statement)
 
-function terminateConnections(name) {
+function terminateConnections(name: string) {
   return executeSql(
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = '${name}' and usename = current_user`,
@@ -16,7 +16,7 @@ function terminateConnections(name) {
 }
 
 /** A skipped or crashed test file leaves its clone behind, so clones go too. */
-async function dropDatabaseAndClones(name) {
+async function dropDatabaseAndClones(name: string) {
   const { rows } = await executeSql(
     `select datname from pg_database where starts_with(datname, '${name}')`,
   )
@@ -28,7 +28,7 @@ async function dropDatabaseAndClones(name) {
 }
 
 /** Creates a uniquely named database; empty unless `templateName` is given. */
-export async function createTestDatabase(templateName?) {
+export async function createTestDatabase(templateName?: string) {
   const name = `${templateName ?? 'second_steep_test'}_${randomBytes(4).toString('hex')}`
   await executeSql(
     `create database ${name} template ${templateName ?? 'template0'} encoding 'UTF8'`,
