@@ -41,6 +41,8 @@ function observeResponse(response: AxiosResponse) {
 
 apiClient.interceptors.request.use((config) => {
   config.headers.Authorization ??= getAuthorizationHeader()
+  // iOS may label an empty body as a form, which the API would refuse.
+  if (config.method === 'post') config.data ??= {}
   return config
 })
 

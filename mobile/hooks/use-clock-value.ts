@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useSyncExternalStore } from 'react'
 
 import { getServerNowMs } from '@/api/server-clock'
@@ -16,8 +17,10 @@ export function useClockValue<Value>(
   select: (nowMs: number) => Value,
   isRunning = true,
 ): Value {
+  // A covered screen stays mounted, and would otherwise render on every tick.
+  const isFocused = useIsFocused()
   return useSyncExternalStore(
-    isRunning ? subscribeToClock : skipSubscription,
+    isRunning && isFocused ? subscribeToClock : skipSubscription,
     () => select(getServerNowMs()),
   )
 }
