@@ -2,7 +2,6 @@
 const TRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
-  'jest-expo',
   '@react-navigation',
   '@sentry',
   '@shopify',

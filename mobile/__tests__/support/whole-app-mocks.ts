@@ -1,4 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query'
+import { onlineManager, timeoutManager } from '@tanstack/react-query'
 import { WebSocket } from 'ws'
 
 // The preset has no network layer, so these use Node's.
@@ -18,6 +18,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 })
+
+// Stops the connectivity probe, which otherwise runs for the app's lifetime.
+afterAll(() => onlineManager.setEventListener(() => undefined))
 
 // Libraries read this to detect React Native, and the preset does not set it.
 globalThis.navigator = { product: 'ReactNative' }
@@ -39,6 +42,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 128 }),
   }
 })
+
+// The test renderer has no native view handles, and a sheet warns without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}))
 
 // Metro bundles these sources; worklets do not compile from the CommonJS builds.
 jest.mock('@gorhom/bottom-sheet', () =>
