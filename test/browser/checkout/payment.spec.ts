@@ -83,6 +83,7 @@ test('two quick presses on Pay with a saved card charge once', async ({
 }) => {
   await openCheckout({ member: await cafe.signIn(MEMBER_LOGINS.sam.phone) })
   await expect(getRadio(page, /^Visa •••• 4821/)).toBeChecked()
+  await expect(getPayButton(page)).toBeEnabled()
   await getPayButton(page).evaluate((button) => {
     button.click()
     button.click()
