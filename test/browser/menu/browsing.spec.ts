@@ -46,7 +46,8 @@ test('the scroll position survives a visit to an item', async ({
   openApp,
 }) => {
   await openApp('/menu?category=Desserts')
-  await expect(getSelectedTab(page, 'Desserts')).toBeInViewport()
+  // A click during the animated jump would scroll the row into view itself.
+  await expect(getMenuRow(page, 'Crème Brûlée')).toBeInViewport({ ratio: 1 })
   await getMenuRow(page, 'Basque Cheesecake').click()
   await getButton(page, 'Back').click()
 
