@@ -8,7 +8,13 @@ import { TextButton } from '@/components/ui/text-button'
 export function UncheckedNotice() {
   const { t } = useTranslation(['bag', 'common'])
   const queryClient = useQueryClient()
-  if (useIsFetching() > 0) return null
+  const isFetching = useIsFetching() > 0
+  // On the first render no fetch has started, so idle does not imply failed.
+  const hasFailedQuery = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .some((query) => query.state.status === 'error')
+  if (isFetching || !hasFailedQuery) return null
   return (
     <Notice
       variant="danger"
