@@ -46,9 +46,9 @@ test('the scroll position survives a visit to an item', async ({
   openApp,
 }) => {
   await openApp('/menu?category=Desserts')
-  // A click during the animated jump would scroll the row into view itself.
   await expect(getMenuRow(page, 'Crème Brûlée')).toBeInViewport({ ratio: 1 })
-  await getMenuRow(page, 'Basque Cheesecake').click()
+  // Playwright's click() recentres a row that the animated jump still moves.
+  await getMenuRow(page, 'Basque Cheesecake').dispatchEvent('click')
   await getButton(page, 'Back').click()
 
   await expect(getMenuRow(page, 'Basque Cheesecake')).toBeInViewport()
