@@ -18,6 +18,7 @@ const countrySchema = z.custom<CountryCode>(
   'must be an ISO 3166 country code such as US',
 )
 const countSchema = z.coerce.number().int().positive()
+const dayCountSchema = countSchema.max(36_500)
 const listSchema = z
   .string()
   .transform((text) => text.split(',').map((entry) => entry.trim()))
@@ -64,7 +65,9 @@ export const settingsSchema = z.object({
   CODES_PER_PHONE_AND_ADDRESS_PER_DAY: countSchema.default(10),
   CODES_PER_PHONE_PER_DAY: countSchema.default(30),
   CODES_PER_ADDRESS_PER_HOUR: countSchema.default(120),
-  STAFF_SESSION_IDLE_DAYS: countSchema.max(36_500).default(30),
+  DECLINES_PER_MEMBER_PER_DAY: countSchema.default(20),
+  MEMBER_SESSION_IDLE_DAYS: dayCountSchema.default(365),
+  STAFF_SESSION_IDLE_DAYS: dayCountSchema.default(30),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')

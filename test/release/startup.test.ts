@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { parseEnv } from 'node:util'
 
+import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 
 import { getDatabaseUrl } from '../../dev/server/local-database'
@@ -55,6 +56,15 @@ test('an incomplete adapters module is refused by the names it lacks', async () 
     { ADAPTERS_MODULE: 'partial.js' },
     'must export sms.sendCode, push',
   )
+})
+
+test('a database that the role may not change is refused with the fix', async () => {
+  const deployment = await createDeployment()
+  await sql`
+    revoke create on database ${sql.id(deployment.testDatabase.name)} from current_user
+  `.execute(deployment.database)
+
+  await expectStartupFailure(deployment, {}, 'this PostgreSQL role owns')
 })
 
 test('a taken port is refused by its number', async () => {

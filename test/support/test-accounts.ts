@@ -40,7 +40,12 @@ export async function createMember(
     .executeTakeFirstOrThrow()
   await database
     .insertInto('memberSessions')
-    .values({ tokenHash: hashSessionToken(token), userId: id, createdAt })
+    .values({
+      tokenHash: hashSessionToken(token),
+      userId: id,
+      createdAt,
+      lastUsedAt: createdAt,
+    })
     .execute()
 
   const postings = [

@@ -3,14 +3,18 @@ import type { NotNull } from 'kysely'
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
 import type { MemberRow } from '../database/tables/accounts'
+import { addMilliseconds, DAY_MS } from '../time'
 import { createSessionToken, hashSessionToken } from './session-token'
+
+// A session's `lastUsedAt` lags its last use by up to this long.
+const USE_RESOLUTION_MS = DAY_MS
 
 export interface SignedInMember extends MemberRow {
   sessionTokenHash: string
 }
 
 /** Returns the bearer token, of which only a hash is stored. */
-export async function createSession(
+export async function createMemberSession(
   transaction: Transaction,
   userId: string,
   createdAt: Date,
@@ -18,38 +22,76 @@ export async function createSession(
   const token = createSessionToken()
   await transaction
     .insertInto('memberSessions')
-    .values({ tokenHash: hashSessionToken(token), userId, createdAt })
+    .values({
+      tokenHash: hashSessionToken(token),
+      userId,
+      createdAt,
+      lastUsedAt: createdAt,
+    })
     .execute()
   return token
 }
 
-export function findMemberByToken(
-  { database }: ServerContext,
+/** Also records the session's use, which costs one write a day. */
+export async function findMemberByToken(
+  { database, clock }: ServerContext,
   token: string,
 ): Promise<SignedInMember | undefined> {
-  return database
+  const member = await database
     .selectFrom('memberSessions')
     .innerJoin('users', 'users.id', 'memberSessions.userId')
     .selectAll('users')
-    .select('tokenHash as sessionTokenHash')
+    .select(['tokenHash as sessionTokenHash', 'lastUsedAt'])
     .where('tokenHash', '=', hashSessionToken(token))
     .$narrowType<{ phone: NotNull }>()
     .executeTakeFirst()
+
+  const now = clock.now()
+  if (member && addMilliseconds(member.lastUsedAt, USE_RESOLUTION_MS) < now) {
+    await database
+      .updateTable('memberSessions')
+      .set({ lastUsedAt: now })
+      .where('tokenHash', '=', member.sessionTokenHash)
+      .execute()
+  }
+  return member
 }
 
-export async function signOut(
+/** Drops the push token too, unless another of the member's phones registered it. */
+export async function revokeMemberSession(
   database: Database,
-  member: SignedInMember,
+  userId: string,
+  tokenHash: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await transaction
       .updateTable('users')
       .set({ pushToken: null, pushPlatform: null })
-      .where('id', '=', member.id)
+      .where('id', '=', userId)
+      .where((eb) =>
+        eb('pushSessionHash', '=', tokenHash).or('pushSessionHash', 'is', null),
+      )
       .execute()
     await transaction
       .deleteFrom('memberSessions')
-      .where('tokenHash', '=', member.sessionTokenHash)
+      .where('tokenHash', '=', tokenHash)
       .execute()
   })
+}
+
+export async function revokeIdleMemberSessions({
+  database,
+  clock,
+  settings,
+}: ServerContext): Promise<void> {
+  const maxAgeMs =
+    settings.MEMBER_SESSION_IDLE_DAYS * DAY_MS + USE_RESOLUTION_MS
+  const idleSessions = await database
+    .selectFrom('memberSessions')
+    .select(['userId', 'tokenHash'])
+    .where('lastUsedAt', '<', addMilliseconds(clock.now(), -maxAgeMs))
+    .execute()
+  for (const { userId, tokenHash } of idleSessions) {
+    await revokeMemberSession(database, userId, tokenHash)
+  }
 }

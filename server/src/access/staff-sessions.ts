@@ -47,7 +47,7 @@ export async function renewStaffSession(
     .execute()
 }
 
-export async function deleteExpiredSessions({
+export async function deleteExpiredStaffSessions({
   database,
   clock,
 }: ServerContext): Promise<void> {

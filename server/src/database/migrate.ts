@@ -1,5 +1,6 @@
 import { Logger as WorkerLogger, runMigrations } from 'graphile-worker'
 import { Kysely, Migrator, PostgresDialect } from 'kysely'
+import pg from 'pg'
 import type { Logger } from 'pino'
 
 import { StartupError } from '../startup-error'
@@ -10,6 +11,8 @@ import * as staff from './migrations/003-staff'
 import * as giftsAndReferrals from './migrations/004-gifts-and-referrals'
 import * as ordersAndLedger from './migrations/005-orders-and-ledger'
 import * as staffIndexes from './migrations/006-staff-indexes'
+import * as lastUse from './migrations/007-last-use'
+import * as staffRequestsAndArchivedLocations from './migrations/009-staff-requests-and-archived-locations'
 
 // Imported statically, because the bundled server has no directory to list.
 const MIGRATIONS = {
@@ -19,7 +22,10 @@ const MIGRATIONS = {
   '004-gifts-and-referrals': giftsAndReferrals,
   '005-orders-and-ledger': ordersAndLedger,
   '006-staff-indexes': staffIndexes,
+  '007-last-use': lastUse,
 }
+
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501'
 
 /** Applies pending migrations. Concurrent callers wait on an advisory lock. */
 export async function migrateDatabase(
@@ -47,6 +53,16 @@ export async function migrateDatabase(
       provider: { getMigrations: async () => MIGRATIONS },
     }).migrateToLatest()
     if (error) throw error
+  } catch (error) {
+    if (
+      error instanceof pg.DatabaseError &&
+      error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE
+    ) {
+      throw new StartupError(
+        `Cannot migrate the database (${error.message}). Set DATABASE_URL to a database that this PostgreSQL role owns.`,
+      )
+    }
+    throw error
   } finally {
     // Closing the connection releases the advisory lock.
     lockClient.release(true)

@@ -1,6 +1,6 @@
-import { sql } from 'kysely'
-
-import { deleteExpiredSessions } from '../access/staff-sessions'
+import { revokeIdleMemberSessions } from '../access/member-sessions'
+import { deleteExpiredStaffSessions } from '../access/staff-sessions'
+import { deleteUnusedPictures } from '../catalog/unused-pictures'
 import type { ServerContext } from '../context'
 import { expireHeldGifts } from '../gifts/held-gifts'
 import { expireOrders } from '../orders/expire-orders'
@@ -8,50 +8,38 @@ import { retryRefunds } from '../payments/attempt-refund'
 import { recoverCharges } from '../payments/recover-charges'
 import { deleteOldSignInRecords } from '../sign-in/rate-limits'
 import { deleteExpiredFailures } from '../staff/sign-in-throttle'
+import { HOUR_MS } from '../time'
 import { repeatTask } from './repeat-task'
+import { unlockAbandonedJobs } from './worker'
 
-const SWEEP_INTERVAL_MS = 2000
-
-// A job makes one adapter call, so a much older lock has no live owner.
-const JOB_LOCK_TIMEOUT_FACTOR = 3
-
-/**
- * By itself, graphile-worker leaves a killed process's jobs locked for 4 hours.
- * It stamps `locked_at` with the database clock, hence `now()`.
- */
-async function unlockAbandonedJobs({ database, settings }: ServerContext) {
-  const timeoutMs = JOB_LOCK_TIMEOUT_FACTOR * settings.ADAPTER_TIMEOUT_MS
-  await sql`
-    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs
-    where locked_at < now() - ${timeoutMs} * interval '1 millisecond'
-    having count(*) > 0
-  `.execute(database)
-}
+const DEADLINE_INTERVAL_MS = 2000
+const PRUNING_INTERVAL_MS = HOUR_MS
 
 // Every process runs these, so each must be safe to run concurrently.
 const SWEEP_STEPS = [
-  recoverCharges,
-  expireOrders,
-  retryRefunds,
-  expireHeldGifts,
-  deleteOldSignInRecords,
-  deleteExpiredSessions,
-  deleteExpiredFailures,
-  unlockAbandonedJobs,
+  { runStep: recoverCharges, intervalMs: DEADLINE_INTERVAL_MS },
+  { runStep: expireOrders, intervalMs: DEADLINE_INTERVAL_MS },
+  { runStep: retryRefunds, intervalMs: DEADLINE_INTERVAL_MS },
+  { runStep: expireHeldGifts, intervalMs: DEADLINE_INTERVAL_MS },
+  { runStep: unlockAbandonedJobs, intervalMs: DEADLINE_INTERVAL_MS },
+  { runStep: deleteOldSignInRecords, intervalMs: PRUNING_INTERVAL_MS },
+  { runStep: deleteExpiredFailures, intervalMs: PRUNING_INTERVAL_MS },
+  { runStep: deleteExpiredStaffSessions, intervalMs: PRUNING_INTERVAL_MS },
+  { runStep: revokeIdleMemberSessions, intervalMs: PRUNING_INTERVAL_MS },
+  { runStep: deleteUnusedPictures, intervalMs: PRUNING_INTERVAL_MS },
 ]
 
 /** Does everything that is due by `context.clock`, once. */
 export async function runSweep(context: ServerContext): Promise<void> {
-  for (const runStep of SWEEP_STEPS) await runStep(context)
+  for (const { runStep } of SWEEP_STEPS) await runStep(context)
 }
 
 /** Each step has its own loop, so a hanging adapter delays no other step. */
 export function startSweeper(context: ServerContext): () => Promise<unknown> {
-  const stopFunctions = SWEEP_STEPS.map((runStep) =>
+  const stopFunctions = SWEEP_STEPS.map(({ runStep, intervalMs }) =>
     repeatTask(
       () => runStep(context),
-      SWEEP_INTERVAL_MS,
+      intervalMs,
       context.logger.child({ task: runStep.name }),
     ),
   )

@@ -4,6 +4,7 @@ import {
   type RunnerOptions,
   runOnce,
 } from 'graphile-worker'
+import { sql } from 'kysely'
 
 import type { ServerContext } from '../context'
 import type { JobPayloads } from '../database/enqueue-job'
@@ -14,6 +15,8 @@ import { repeatTask } from './repeat-task'
 const JOB_CONCURRENCY = 8
 const WORKER_POOL_SIZE = 3
 const RESTART_DELAY_MS = 500
+// A job makes one adapter call, so a much older lock has no live owner.
+const JOB_LOCK_TIMEOUT_FACTOR = 3
 
 type JobHandlers = {
   [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Promise<void>
@@ -75,4 +78,21 @@ export function startJobWorker(context: ServerContext): () => Promise<void> {
 /** Runs the jobs that are due, and resolves when none is left. */
 export function runQueuedJobs(context: ServerContext): Promise<void> {
   return runOnce(getWorkerOptions(context))
+}
+
+/**
+ * By itself, graphile-worker leaves a killed process's jobs locked for 4 hours.
+ * It stamps `locked_at` with the database clock, hence `now()`.
+ */
+export async function unlockAbandonedJobs({
+  database,
+  settings,
+}: ServerContext) {
+  const timeoutMs = JOB_LOCK_TIMEOUT_FACTOR * settings.ADAPTER_TIMEOUT_MS
+  await sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where locked_at < now() - ${timeoutMs} * interval '1 millisecond'
+    having count(*) > 0
+  `.execute(database)
 }

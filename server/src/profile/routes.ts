@@ -36,9 +36,7 @@ export function registerProfileRoutes(
       },
     },
     async (request) =>
-      toUser(
-        await updateProfile(database, getMember(request).id, request.body),
-      ),
+      toUser(await updateProfile(database, getMember(request), request.body)),
   )
 
   app.delete(

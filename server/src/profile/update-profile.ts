@@ -1,5 +1,6 @@
 import type { UserUpdate } from '@second-steep/domain/contracts/user'
 
+import type { SignedInMember } from '../access/member-sessions'
 import { lockMember } from '../accounts/locks'
 import { toNameColumns } from '../accounts/users'
 import { acquireAdvisoryLock } from '../database/advisory-lock'
@@ -48,7 +49,7 @@ function mergeProfile(member: MemberRow, update: UserUpdate) {
 
 export function updateProfile(
   database: Database,
-  memberId: string,
+  { id: memberId, sessionTokenHash }: SignedInMember,
   update: UserUpdate,
 ): Promise<MemberRow> {
   return database.transaction().execute(async (transaction) => {
@@ -56,7 +57,12 @@ export function updateProfile(
       await releasePushToken(transaction, update.pushToken, memberId)
     }
     const member = await lockMember(transaction, memberId)
-    const profile = mergeProfile(member, update)
+    const profile = {
+      ...mergeProfile(member, update),
+      pushSessionHash: update.pushToken
+        ? sessionTokenHash
+        : member.pushSessionHash,
+    }
     await transaction
       .updateTable('users')
       .set(profile)

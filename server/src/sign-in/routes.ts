@@ -6,7 +6,7 @@ import {
 import * as z from 'zod'
 
 import { getMember } from '../access/guards'
-import { signOut } from '../access/member-sessions'
+import { revokeMemberSession } from '../access/member-sessions'
 import { parseAllowedPhone } from '../accounts/allowed-phone'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
@@ -51,12 +51,13 @@ export function registerSignInRoutes(app: App, context: ServerContext): void {
     '/auth/sign-out',
     {
       schema: {
-        summary: 'Revoke the session and drop the push token',
+        summary: 'Revoke the session and drop its push token',
         response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
-      await signOut(context.database, getMember(request))
+      const { id, sessionTokenHash } = getMember(request)
+      await revokeMemberSession(context.database, id, sessionTokenHash)
       return reply.status(204).send()
     },
   )

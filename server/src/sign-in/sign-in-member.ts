@@ -3,7 +3,7 @@ import type {
   VerifyRequest,
 } from '@second-steep/domain/contracts/auth'
 
-import { createSession } from '../access/member-sessions'
+import { createMemberSession } from '../access/member-sessions'
 import { createUser, selectMembers, toUser } from '../accounts/users'
 import type { ServerContext } from '../context'
 import { acquireAdvisoryLock } from '../database/advisory-lock'
@@ -46,7 +46,7 @@ export async function signInMember(
     const member =
       existingMember ?? (await signUpMember(transaction, settings, attempt))
     return {
-      token: await createSession(transaction, member.id, attempt.now),
+      token: await createMemberSession(transaction, member.id, attempt.now),
       user: toUser(member),
       isNewMember: !existingMember,
     }

@@ -17,6 +17,8 @@ interface UsersTable {
   lifetimeCoins: CoinTotal
   pushToken: string | null
   pushPlatform: PushPlatform | null
+  /** The `tokenHash` of the session that last set `pushToken`, if known. */
+  pushSessionHash: string | null
   notificationsEnabled: Generated<boolean>
   createdAt: Date
   deletedAt: Date | null
@@ -30,6 +32,8 @@ interface MemberSessionsTable {
   tokenHash: string
   userId: string
   createdAt: Date
+  /** Updated at most once a day. */
+  lastUsedAt: Date
 }
 
 interface SignInCodesTable {

@@ -20,8 +20,7 @@ interface ArchivableColumns extends VersionedColumns {
 
 export interface CatalogTables {
   catalogRevision: { revision: string }
-  locations: VersionedColumns & {
-    name: string
+  locations: ArchivableColumns & {
     address: string
     phone: string
     timeZone: string
@@ -29,13 +28,14 @@ export interface CatalogTables {
     hours: JSONColumnType<HoursRange[]>
     taxRate: string
     accepting: Generated<boolean>
-    position: Generated<number>
   }
   pictures: {
     id: Generated<string>
     detail: Buffer
     thumbnail: Buffer
     color: string
+    /** Set by `deleteUnusedPictures`; null until its first run. */
+    lastUsedAt: Date | null
   }
   categories: ArchivableColumns
   menuItems: ArchivableColumns & {
