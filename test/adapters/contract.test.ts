@@ -192,6 +192,7 @@ test('push.send accepts a message for the sandbox device', async () => {
     platform: sandbox.pushPlatform,
     kind: 'ready',
     orderId: randomUUID(),
+    collapseKey: randomUUID(),
     title: 'Order 1 is ready',
     body: 'This is a test.',
   })

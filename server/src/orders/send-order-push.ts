@@ -48,6 +48,7 @@ export async function sendOrderPush(
     platform,
     kind,
     orderId,
+    collapseKey: `${orderId}-${kind}`,
     ...getPushText(order, kind),
   })
   if (status === 'invalidToken') {

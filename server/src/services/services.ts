@@ -12,6 +12,8 @@ export interface PushMessage {
   platform: PushPlatform | null
   kind: 'ready' | 'cancelled'
   orderId: string
+  /** Equal for every attempt at one push, so the phone shows it once. */
+  collapseKey: string
   title: string
   body: string
 }

@@ -72,6 +72,22 @@ test('a failed push is retried', async () => {
   expect(listPushes(order)).toHaveLength(1)
 })
 
+test('a push repeated after a lost answer keeps its collapse key', async () => {
+  vi.spyOn(server.push, 'send').mockImplementationOnce(async (message) => {
+    await server.push.send(message)
+    throw new Error('Connection reset')
+  })
+  const order = await cafe.markReady(
+    await cafe.placeOrder(await createRegisteredMember()),
+  )
+  await server.runDueWork()
+
+  await runDueWorkAfter(MINUTE_MS)
+
+  const expectedPush = { collapseKey: `${order.id}-ready` }
+  expect(listPushes(order)).toMatchObject([expectedPush, expectedPush])
+})
+
 test('nothing is sent to a member who turned notifications off', async () => {
   const member = await createRegisteredMember({ notificationsEnabled: false })
   const order = await cafe.markReady(await cafe.placeOrder(member))
