@@ -20,11 +20,13 @@ import type {
 type DefiniteOutcome = Approval | Decline | { status: 'notFound' }
 
 function getPaymentColumns(order: OrderRow, approval: Approval) {
+  // The order of a deleted account keeps no card details.
+  const card = order.userId ? approval.card : undefined
   return {
     paymentStatus: 'approved',
     paymentRef: approval.paymentRef,
-    cardBrand: order.cardBrand ?? approval.card?.brand,
-    cardLast4: order.cardLast4 ?? approval.card?.last4,
+    cardBrand: order.cardBrand ?? card?.brand,
+    cardLast4: order.cardLast4 ?? card?.last4,
   } as const
 }
 

@@ -69,6 +69,15 @@ test('a charge that took the money and timed out becomes paid, once', async () =
   expect(listChargedCents(order)).toEqual([200])
 })
 
+test('a recovered order reaches the kitchen board', async () => {
+  const { order } = await placeTimedOutOrder()
+
+  await server.runDueWork()
+
+  const board = await barista.get(`/staff/board?locationId=${order.locationId}`)
+  expect(board.body.map(({ id }) => id)).toContain(order.id)
+})
+
 test('an adapter that throws leaves the outcome unknown', async () => {
   vi.spyOn(server.payments, 'charge').mockRejectedValueOnce(
     new Error('Connection reset'),
@@ -184,6 +193,20 @@ test('a charge that lands after the first look-up is refunded', async () => {
   await runDueWorkAfter(MINUTE_MS)
 
   expect(listRefundedCents(order)).toEqual([200])
+})
+
+test("a late approval adds no card details to a deleted member's order", async () => {
+  const { member, order } = await placeTimedOutOrder()
+  await sendAction(barista, order, 'cancel', { reason: 'Closing early' })
+  await member.delete('/me')
+
+  await server.runDueWork()
+
+  expect((await barista.get(`/staff/orders/${order.id}`)).body).toMatchObject({
+    userId: null,
+    payment: { brand: null, last4: null },
+    refund: { status: 'done' },
+  })
 })
 
 test('an approval that reaches a cancelled order is refunded', async () => {
