@@ -43,11 +43,14 @@ export const REFUSAL_STATUSES = {
   idempotencyKeyReused: 409,
   orderStatusConflict: 409,
   alreadyRefunded: 409,
+  tooManyDeclines: 429,
 
   // Catalog
   unsupportedPicture: 400,
   staleVersion: 409,
   locationNameTaken: 409,
+  locationHasOrders: 409,
+  lastLocation: 409,
   categoryNameTaken: 409,
   categoryArchived: 409,
   pictureTooLarge: 413,
@@ -59,7 +62,6 @@ export const REFUSAL_STATUSES = {
   lastOwner: 409,
   receiptAlreadyCredited: 409,
   tillLimitReached: 409,
-  balanceChanged: 409,
   tooManySignIns: 429,
 } as const
 
