@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FulfilmentChoice } from '@second-steep/domain/contracts/fulfilment-form'
 import { formatCents } from '@second-steep/domain/money'
-import { useState } from 'react'
+import { type PropsWithChildren, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,7 +9,6 @@ import { LocationSheet } from '@/components/location/location-sheet'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { PillButton } from '@/components/ui/pill-button'
-import { ValueRow } from '@/components/ui/value-row'
 import type { BagReview } from '@/hooks/bag/use-bag-review'
 import { joinDetails } from '@/lib/text/describe-order'
 import { useIsSignedIn } from '@/stores/session.store'
@@ -45,18 +44,22 @@ function BagTotal({ review: { totals, coinsEarned } }: Props) {
   )
 }
 
-export function BagFooter({ review }: Props) {
+/** `children` are drawn above the total. */
+export function BagFooter({ review, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation(['bag', 'common'])
   const navigation = useNavigation()
   const isSignedIn = useIsSignedIn()
   const [sheetPurpose, setSheetPurpose] = useState<
     'change' | 'checkout' | null
   >(null)
-  const { blocker, totals } = review
+  const { blocker, lines } = review
+  const problemCount = lines.filter(({ problem }) => problem).length
   const needsSheet =
     blocker === 'tableRequired' || blocker === 'modeUnavailable'
   const blockerLabel =
-    blocker === 'lineProblem' ? t('needsAttention') : review.blockerMessage
+    blocker === 'lineProblem'
+      ? t('needsAttention', { count: problemCount })
+      : review.blockerMessage
   const disabledLabel = needsSheet ? null : blockerLabel
 
   function openCheckout() {
@@ -76,22 +79,7 @@ export function BagFooter({ review }: Props) {
         review={review}
         onPress={() => setSheetPurpose('change')}
       />
-      <View className="gap-1">
-        <ValueRow
-          label={t('common:totals.subtotal')}
-          value={formatCents(totals.subtotalCents)}
-        />
-        {review.coinsSpent > 0 && (
-          <ValueRow
-            label={t('coinsSpent')}
-            value={t('common:coins', { count: review.coinsSpent })}
-          />
-        )}
-        <ValueRow
-          label={t('common:totals.tax')}
-          value={formatCents(totals.taxCents)}
-        />
-      </View>
+      {children}
       <View className="flex-row items-center gap-6">
         <BagTotal review={review} />
         <PillButton

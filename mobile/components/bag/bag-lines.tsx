@@ -1,4 +1,4 @@
-import type { ReviewedLine } from '@second-steep/domain/bag-review'
+import { isRemoval, type Removal } from '@second-steep/domain/bag-removals'
 import type { Reward } from '@second-steep/domain/contracts/reward'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,53 +12,61 @@ import { describeLineName } from '@/lib/text/describe-order'
 import { BagLineCard } from './bag-line-card'
 import { SwipeToRemove } from './swipe-to-remove'
 
-interface Props {
-  lines: ReviewedLine[]
-  actions: LineActions
+function RemovalNotice({
+  removal,
+  onUndo,
+}: {
+  removal: Removal
+  onUndo(removal: Removal): void
+}) {
+  const { t } = useTranslation(['bag', 'common'])
+  const name = describeLineName(removal.line)
+  return (
+    <Notice
+      icon="trash-outline"
+      title={t('line.removed', { name })}
+      action={
+        <TextButton
+          label={t('common:undo')}
+          aria-label={t('line.undoLabel', { name })}
+          onPress={() => onUndo(removal)}
+        />
+      }
+    />
+  )
 }
 
-export function BagLines({ lines, actions }: Props) {
-  const { t } = useTranslation(['bag', 'common'])
+export function BagLines({ actions }: { actions: LineActions }) {
   const [swap, setSwap] = useState<{
     replacedLineId: string
     reward: Reward
     isOpen: boolean
   }>()
 
-  const rows = lines.map((reviewedLine) => (
-    <SwipeToRemove
-      key={reviewedLine.line.id}
-      onRemove={() => actions.removeLine(reviewedLine.line.id)}
-    >
-      <BagLineCard
-        {...reviewedLine}
-        actions={actions}
-        onSwap={(replacedLineId, reward) =>
-          setSwap({ replacedLineId, reward, isOpen: true })
-        }
-      />
-    </SwipeToRemove>
-  ))
-
-  // Undo takes the removed line's position, so it is in view in a long bag.
-  if (actions.removal) {
-    const { line, index } = actions.removal
-    const undoNotice = (
-      <Notice
-        key="removal"
-        icon="trash-outline"
-        title={t('line.removed', { name: describeLineName(line) })}
-        action={
-          <TextButton label={t('common:undo')} onPress={actions.undoRemoval} />
-        }
-      />
-    )
-    rows.splice(index, 0, undoNotice)
-  }
-
   return (
     <>
-      {rows}
+      {actions.rows.map((row) =>
+        isRemoval(row) ? (
+          <RemovalNotice
+            key={row.line.id}
+            removal={row}
+            onUndo={actions.undoRemoval}
+          />
+        ) : (
+          <SwipeToRemove
+            key={row.line.id}
+            onRemove={() => actions.removeLine(row.line.id)}
+          >
+            <BagLineCard
+              {...row}
+              actions={actions}
+              onSwap={(replacedLineId, reward) =>
+                setSwap({ replacedLineId, reward, isOpen: true })
+              }
+            />
+          </SwipeToRemove>
+        ),
+      )}
       {swap && (
         <RewardChooserSheet
           {...swap}

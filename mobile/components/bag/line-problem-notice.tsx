@@ -20,7 +20,7 @@ function getSubjectName(problem: BagLineProblem, line: BagLine) {
 }
 
 /** The action that keeps the line in the bag, if there is one. */
-function findRemedy({ problem, line, reward, actions, onSwap }: Props) {
+function findResolution({ problem, line, reward, actions, onSwap }: Props) {
   switch (problem.reason) {
     case 'itemRemoved':
     case 'itemSoldOut':
@@ -44,7 +44,7 @@ function findRemedy({ problem, line, reward, actions, onSwap }: Props) {
 export function LineProblemNotice(props: Props) {
   const { problem, line, actions } = props
   const { t } = useTranslation('bag')
-  const remedy = findRemedy(props)
+  const resolution = findResolution(props)
   return (
     <>
       <Notice
@@ -61,11 +61,11 @@ export function LineProblemNotice(props: Props) {
           onPress={() => actions.removeLine(line.id)}
           className="grow"
         />
-        {remedy && (
+        {resolution && (
           <PillButton
-            label={t(`line.${remedy.name}`)}
+            label={t(`line.${resolution.name}`)}
             size="small"
-            onPress={remedy.apply}
+            onPress={resolution.apply}
             className="grow"
           />
         )}

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { type BagLine, createLineDraft } from '@second-steep/domain/bag'
+import {
+  getRestoreIndex,
+  listBagRows,
+  type Removal,
+} from '@second-steep/domain/bag-removals'
+import type { ReviewedLine } from '@second-steep/domain/bag-review'
 import type { Reward } from '@second-steep/domain/contracts/reward'
 import { priceLine } from '@second-steep/domain/pricing'
 import { useState } from 'react'
@@ -8,32 +14,32 @@ import { useCurrentMenu } from '@/hooks/catalog/use-catalog'
 import { playTapHaptic } from '@/lib/feedback'
 import { useBagStore } from '@/stores/bag.store'
 
-interface Removal {
-  line: BagLine
-  index: number
-}
-
-export function useLineActions() {
+export function useLineActions(lines: ReviewedLine[]) {
   const navigation = useNavigation()
   const { menuIndex } = useCurrentMenu()
   const bag = useBagStore()
-  const [removal, setRemoval] = useState<Removal | null>(null)
+  const [removals, setRemovals] = useState<Removal[]>([])
   const [isBagFull, setIsBagFull] = useState(false)
+  const rows = listBagRows(lines, removals)
 
   function removeLine(lineId: string) {
-    const index = bag.lines.findIndex(({ id }) => id === lineId)
-    const line = bag.lines[index]
+    const line = bag.lines.find(({ id }) => id === lineId)
     if (!line) return
+    const rowIndex = rows.findIndex((row) => row.line.id === lineId)
     playTapHaptic()
     bag.removeLine(lineId)
-    setRemoval({ line, index })
+    setRemovals((current) => [...current, { line, rowIndex }])
     setIsBagFull(false)
   }
 
-  function undoRemoval() {
-    if (!removal) return
-    if (bag.insertLine(removal.line, removal.index)) setRemoval(null)
-    else setIsBagFull(true)
+  function undoRemoval(removal: Removal) {
+    const isRestored = bag.insertLine(
+      removal.line,
+      getRestoreIndex(rows, removal),
+    )
+    if (isRestored)
+      setRemovals((current) => current.filter((other) => other !== removal))
+    setIsBagFull(!isRestored)
   }
 
   /** A null `reward` turns a reward line into a paid line. */
@@ -47,7 +53,7 @@ export function useLineActions() {
   }
 
   return {
-    removal,
+    rows,
     isBagFull,
     removeLine,
     undoRemoval,

@@ -30,13 +30,29 @@ test('editing a line replaces it', async ({ page }) => {
   await expect(getValueRow(page, 'Subtotal', '$15.10')).toBeVisible()
 })
 
-test('removing the last line can be undone', async ({ page }) => {
+test('each of several removals can be undone', async ({ page }) => {
   await getButton(page, 'Remove Usucha').click()
   await getButton(page, 'Remove Latte').click()
   await expect(getVisibleText(page, 'Your bag is empty')).toBeVisible()
 
-  await getButton(page, 'Undo').click()
-  await expect(getBagLine(page, 'Latte')).toBeVisible()
+  await getButton(page, 'Undo removing Usucha').click()
+  await getButton(page, 'Undo removing Latte').click()
+
+  await expect(getBagLine(page, /^(Latte|Usucha)$/)).toContainText([
+    'Latte',
+    'Usucha',
+  ])
+})
+
+test('on a short phone the subtotal scrolls with the lines', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 360 })
+  await expect(getValueRow(page, 'Subtotal', '$9.30')).not.toBeInViewport()
+
+  await getValueRow(page, 'Subtotal', '$9.30').scrollIntoViewIfNeeded()
+
+  await expect(getValueRow(page, 'Subtotal', '$9.30')).toBeInViewport()
 })
 
 test('a swipe to the left removes a line', async ({ page }) => {
