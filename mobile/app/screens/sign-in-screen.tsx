@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useCallback, useEffect, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 
 import type { StackRouteProps } from '@/app/routes'
 import { CodeStep } from '@/components/auth/code-step'
@@ -11,6 +12,7 @@ import { useIsSignedIn } from '@/stores/session.store'
 
 export function SignInScreen({ navigation, route }: StackRouteProps<'SignIn'>) {
   const form = useSignInForm()
+  const inviteCode = useWatch({ control: form.control, name: 'inviteCode' })
   const verification = useCodeVerification()
   const isSignedIn = useIsSignedIn()
   const [sentCode, setSentCode] = useState<SentCode | null>(null)
@@ -42,7 +44,7 @@ export function SignInScreen({ navigation, route }: StackRouteProps<'SignIn'>) {
   return (
     <CodeStep
       sentCode={sentCode}
-      inviteCode={form.getValues('inviteCode').trim()}
+      inviteCode={inviteCode.trim()}
       verification={verification}
       onEditDetails={showPhoneStep}
     />

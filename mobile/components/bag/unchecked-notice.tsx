@@ -1,30 +1,27 @@
-import { useIsFetching, useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/ui/notice'
 import { TextButton } from '@/components/ui/text-button'
+import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
+import { useLocations } from '@/hooks/catalog/use-locations'
+import { useMember } from '@/hooks/member/use-member'
 
-/** Offers a retry once the requests that the bag review needs have failed. */
+/** Offers a retry once a request that the bag review needs has failed. */
 export function UncheckedNotice() {
   const { t } = useTranslation(['bag', 'common'])
-  const queryClient = useQueryClient()
-  const isFetching = useIsFetching() > 0
-  // On the first render no fetch has started, so idle does not imply failed.
-  const hasFailedQuery = queryClient
-    .getQueryCache()
-    .findAll({ type: 'active' })
-    .some((query) => query.state.status === 'error')
-  if (isFetching || !hasFailedQuery) return null
+  const queries = [useLocations(), useCurrentMenu(), useRewards(), useMember()]
+  const failedQueries = queries.filter(({ error }) => error)
+  if (failedQueries.length === 0) return null
+
+  function retryQueries() {
+    for (const query of failedQueries) void query.refetch()
+  }
+
   return (
     <Notice
       variant="danger"
       title={t('unchecked')}
-      action={
-        <TextButton
-          label={t('common:retry')}
-          onPress={() => queryClient.invalidateQueries()}
-        />
-      }
+      action={<TextButton label={t('common:retry')} onPress={retryQueries} />}
     />
   )
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import type { BagLine } from '@second-steep/domain/bag'
 import { findUnavailableLines } from '@second-steep/domain/bag-review'
 import {
   type FulfilmentChoice,
@@ -39,8 +40,7 @@ export function useFulfilmentForm(
   const isMoving = locationId !== bag.locationId
   const menuQuery = useQuery(getMenuQuery(locationId))
 
-  function findRemovedLines(menu: Menu | undefined) {
-    const { lines } = useBagStore.getState()
+  function findRemovedLines(lines: BagLine[], menu: Menu | undefined) {
     return isMoving && menu
       ? findUnavailableLines(lines, getMenuIndex(menu))
       : []
@@ -62,7 +62,8 @@ export function useFulfilmentForm(
   const confirm = handleSubmit((choice) =>
     menuCheck.mutate(undefined, {
       onSuccess(menu) {
-        bag.setFulfilment(choice, findRemovedLines(menu))
+        const { lines } = useBagStore.getState()
+        bag.setFulfilment(choice, findRemovedLines(lines, menu))
         onConfirmed(choice)
       },
     }),
@@ -88,7 +89,7 @@ export function useFulfilmentForm(
       mode,
       tableNumber,
     }).success,
-    removedLines: findRemovedLines(menuQuery.data),
+    removedLines: findRemovedLines(bag.lines, menuQuery.data),
     isConfirming: menuCheck.isPending,
     // A reconnection loads the menu, which resolves the error.
     error: menuQuery.data ? null : menuCheck.error,
