@@ -14,7 +14,7 @@ export function ActivityScreen() {
         <LedgerList />
       ) : (
         <SignInPrompt
-          icon="leaf-outline"
+          scene="teacup"
           title={t('guest.title')}
           message={t('guest.message')}
         />

@@ -16,7 +16,7 @@ export function CardScreen() {
       <StackScreen title={t('title')}>
         <MemberFallback
           query={memberQuery}
-          icon="barcode-outline"
+          scene="card"
           title={t('guestTitle')}
           message={t('guestMessage')}
         />

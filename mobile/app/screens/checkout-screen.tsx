@@ -14,7 +14,7 @@ export function CheckoutScreen() {
     <StackScreen title={t('title')}>
       <MemberFallback
         query={memberQuery}
-        icon="lock-closed-outline"
+        scene="bag"
         title={t('guest.title')}
         message={t('guest.message')}
       >

@@ -24,7 +24,7 @@ export function GiftListScreen() {
       ) : (
         <MemberFallback
           query={query}
-          icon="gift-outline"
+          scene="gift"
           title={t('list.guestTitle')}
           message={t('list.guestMessage')}
         />

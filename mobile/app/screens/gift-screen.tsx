@@ -20,7 +20,7 @@ export function GiftScreen() {
     <StackScreen title={t('title')}>
       <MemberFallback
         query={memberQuery.data ? cafeQuery : memberQuery}
-        icon="gift-outline"
+        scene="gift"
         title={t('guestTitle')}
         message={t('guestMessage')}
       />

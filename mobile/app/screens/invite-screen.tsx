@@ -24,7 +24,7 @@ export function InviteScreen() {
       <StackScreen title={t('title')}>
         <MemberFallback
           query={summaryQuery}
-          icon="people-outline"
+          scene="friends"
           title={headline}
           message={t('guestMessage')}
         />

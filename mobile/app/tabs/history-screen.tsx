@@ -16,7 +16,7 @@ export function HistoryScreen() {
       ) : (
         <TabScrollView>
           <SignInPrompt
-            icon="receipt-outline"
+            scene="receipt"
             title={t('guest.title')}
             message={t('guest.message')}
           />

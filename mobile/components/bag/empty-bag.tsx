@@ -9,7 +9,7 @@ export function EmptyBag() {
   const openTab = useOpenTab()
   return (
     <StateMessage
-      icon="bag-handle-outline"
+      scene="bag"
       title={t('blocker.empty')}
       message={t('empty.message')}
     >

@@ -18,7 +18,7 @@ export function EmptyGiftList() {
   const navigation = useNavigation()
   return (
     <StateMessage
-      icon="gift-outline"
+      scene="gift"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
     >

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import Svg, { Circle, Ellipse } from 'react-native-svg'
 
 import { IcedMatchaShape, PaperCupShape, TeacupShape } from './drink-shapes'
+import { MemberCardShape, PaperBagShape, ReceiptShape } from './order-shapes'
 import {
   ART_COLORS,
   CoinShape,
@@ -54,6 +55,29 @@ const SCENES = {
       <PaperCupShape transform="translate(64 147) rotate(8)" />
       <IcedMatchaShape transform="translate(157 147) rotate(-8)" />
       <CoinShape transform="translate(111 25) scale(0.72)" />
+    </>
+  ),
+  bag: (
+    <>
+      <LeafShape transform="translate(66 146) rotate(-66)" />
+      <LeafShape transform="translate(68 144) rotate(-28) scale(0.9)" />
+      <LeafShape transform="translate(154 146) rotate(54) scale(0.9)" />
+      <PaperBagShape transform="translate(110 149)" />
+    </>
+  ),
+  receipt: (
+    <>
+      <LeafShape transform="translate(58 146) rotate(-58) scale(0.9)" />
+      <ReceiptShape transform="translate(96 146) rotate(-6)" />
+      <IcedMatchaShape transform="translate(162 150) scale(0.74)" />
+    </>
+  ),
+  card: (
+    <>
+      <LeafShape transform="translate(62 148) rotate(-68)" />
+      <CoinShape transform="translate(146 40) rotate(16) scale(0.75)" />
+      <MemberCardShape transform="translate(110 96) rotate(-7)" />
+      <CoinShape transform="translate(172 136) rotate(-20) scale(0.52)" />
     </>
   ),
 }

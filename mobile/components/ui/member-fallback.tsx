@@ -7,7 +7,7 @@ import { SignInPrompt } from './sign-in-prompt'
 import { SkeletonGroup } from './skeleton'
 import { SkeletonPanel } from './skeleton-panel'
 
-interface Props extends ComponentProps<typeof SignInPrompt> {
+type Props = ComponentProps<typeof SignInPrompt> & {
   query: { error: unknown; refetch(): unknown }
 }
 
