@@ -63,6 +63,6 @@ test('tracking without an order', async ({ cafe, member, openApp, page }) => {
   await getHeading(page, 'Your order').waitFor()
   await captureApp(page, 'tracking-loading')
   await cafe.setFault('none')
-  await getHeading(page, 'Nothing here').waitFor()
+  await getHeading(page, "We couldn't find that order").waitFor()
   await captureApp(page, 'tracking-error')
 })

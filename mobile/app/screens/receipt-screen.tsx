@@ -5,12 +5,12 @@ import type { StackRouteProps } from '@/app/routes'
 import { HistorySkeleton } from '@/components/history/history-skeleton'
 import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { OrderFallback } from '@/components/order/order-fallback'
 import { RefundNotice } from '@/components/order/refund-notice'
 import { ReceiptLine } from '@/components/receipt/receipt-line'
 import { ReceiptSummary } from '@/components/receipt/receipt-summary'
 import { ReceiptTimeline } from '@/components/receipt/receipt-timeline'
 import { ReceiptTotals } from '@/components/receipt/receipt-totals'
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { Panel } from '@/components/ui/panel'
 import { PillButton } from '@/components/ui/pill-button'
 import { RoundButton } from '@/components/ui/round-button'
@@ -31,14 +31,9 @@ export function ReceiptScreen({
   if (!order) {
     return (
       <StackScreen title={t('receipt.title')}>
-        <MemberFallback
-          query={query}
-          icon="receipt-outline"
-          title={t('guest.title')}
-          message={t('guest.message')}
-        >
+        <OrderFallback query={query}>
           <HistorySkeleton cardCount={2} />
-        </MemberFallback>
+        </OrderFallback>
       </StackScreen>
     )
   }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import type { StackRouteProps } from '@/app/routes'
 import { ReorderButton } from '@/components/history/reorder-button'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { OrderFallback } from '@/components/order/order-fallback'
 import { OrderTracker } from '@/components/tracking/order-tracker'
 import { TrackingSkeleton } from '@/components/tracking/tracking-skeleton'
-import { MemberFallback } from '@/components/ui/member-fallback'
 import { RoundButton } from '@/components/ui/round-button'
 import { StaleNotice } from '@/components/ui/stale-notice'
 import { useOrderDetail } from '@/hooks/order/use-member-orders'
@@ -24,14 +24,9 @@ export function TrackingScreen({
   if (!order) {
     return (
       <StackScreen title={t('fallbackTitle')}>
-        <MemberFallback
-          query={query}
-          icon="time-outline"
-          title={t('guest.title')}
-          message={t('guest.message')}
-        >
+        <OrderFallback query={query}>
           <TrackingSkeleton />
-        </MemberFallback>
+        </OrderFallback>
       </StackScreen>
     )
   }
