@@ -1,5 +1,9 @@
 import { MEMBER_LOGINS } from '../../dev/demo/logins'
 import { getButton, getVisibleText } from '../browser/support/app-actions'
+import {
+  markRewardItemsSoldOut,
+  moveRewardItems,
+} from '../browser/support/catalog-edits'
 import { expect, test } from '../browser/support/fixtures'
 import {
   createOverdrawnMember,
@@ -53,6 +57,21 @@ test('the item chooser', async ({ page, cafe, openApp }) => {
 
   await leaveChooser(page, 'Close')
   await captureApp(page, 'rewards-in-bag')
+})
+
+test('the item chooser without items', async ({ page, cafe, openApp }) => {
+  await markRewardItemsSoldOut(cafe, 'drink')
+  await moveRewardItems(cafe, 'treat')
+  await openApp('/rewards', await cafe.createMember({ coinBalance: 150 }))
+  await expect(getRewardCard(page, 'treat')).toContainText('No treats here')
+  await captureApp(page, 'rewards-no-items')
+
+  await getRewardCard(page, 'drink').click()
+  await captureApp(page, 'chooser-sold-out')
+
+  await leaveChooser(page, 'Close')
+  await getRewardCard(page, 'treat').click()
+  await captureApp(page, 'chooser-not-served')
 })
 
 test('Rewards with a negative balance', async ({ page, cafe, openApp }) => {

@@ -53,6 +53,6 @@ test('invites', async ({ page, cafe, openApp }) => {
   await captureApp(page, 'join-member')
 
   await openApp('/invite', inviter)
-  await expect(page.getByLabel('Friends joined: 1')).toBeVisible()
+  await expect(page.getByLabel('Friend joined: 1')).toBeVisible()
   await captureApp(page, 'invite')
 })

@@ -6,14 +6,13 @@ import type { StackRouteProps } from '@/app/routes'
 import { IllustratedHero } from '@/components/illustrations/illustrated-banner'
 import { GuestInvitation } from '@/components/invite/guest-invitation'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { BrowseMenuButton } from '@/components/menu/browse-menu-button'
 import { PillButton } from '@/components/ui/pill-button'
 import { useMember } from '@/hooks/member/use-member'
-import { useOpenTab } from '@/hooks/use-open-tab'
 import { useIsSignedIn } from '@/stores/session.store'
 
 export function JoinScreen({ navigation, route }: StackRouteProps<'Join'>) {
   const { t } = useTranslation('invite')
-  const openTab = useOpenTab()
   const isSignedIn = useIsSignedIn()
   const inviteCode = parseInviteCode(route.params.code)
   const isOwnCode = useMember().data?.referralCode === inviteCode
@@ -27,11 +26,7 @@ export function JoinScreen({ navigation, route }: StackRouteProps<'Join'>) {
             label={t(isSignedIn ? 'join.invite' : 'join.accept')}
             onPress={() => navigation.replace(isSignedIn ? 'Invite' : 'SignIn')}
           />
-          <PillButton
-            variant="secondary"
-            label={t('join.browse')}
-            onPress={() => openTab('Menu')}
-          />
+          <BrowseMenuButton variant="secondary" />
         </>
       }
     >

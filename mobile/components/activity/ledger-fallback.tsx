@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
+import { BrowseMenuButton } from '@/components/menu/browse-menu-button'
 import { LoadFailure } from '@/components/ui/load-failure'
-import { PillButton } from '@/components/ui/pill-button'
 import { SkeletonGroup } from '@/components/ui/skeleton'
 import { SkeletonPanel } from '@/components/ui/skeleton-panel'
 import { StateMessage } from '@/components/ui/state-message'
 import type { LedgerFilter, useLedger } from '@/hooks/rewards/use-ledger'
-import { useOpenTab } from '@/hooks/use-open-tab'
 
 type LedgerQueryResult = ReturnType<typeof useLedger>
 
@@ -19,7 +18,6 @@ export function LedgerFallback({
   filter: LedgerFilter
 }) {
   const { t } = useTranslation('rewards')
-  const openTab = useOpenTab()
   if (!query.data) {
     return query.error ? (
       <LoadFailure error={query.error} onRetry={query.refetch} />
@@ -31,14 +29,11 @@ export function LedgerFallback({
   }
   return (
     <StateMessage
-      icon={filter === 'spent' ? 'gift-outline' : 'leaf-outline'}
+      scene={filter === 'spent' ? 'gift' : 'teacup'}
       title={t(`activity.empty.${filter}.title`)}
       message={t(`activity.empty.${filter}.message`)}
     >
-      <PillButton
-        label={t('activity.empty.action')}
-        onPress={() => openTab('Menu')}
-      />
+      <BrowseMenuButton />
     </StateMessage>
   )
 }

@@ -12,10 +12,12 @@ import { useTranslation } from 'react-i18next'
 
 import { IllustratedBanner } from '@/components/illustrations/illustrated-banner'
 import { StackScreen } from '@/components/layout/stack-screen'
+import { BrowseMenuButton } from '@/components/menu/browse-menu-button'
 import { DiscardGuard } from '@/components/navigation/discard-guard'
 import { AppText } from '@/components/ui/app-text'
 import { PillButton } from '@/components/ui/pill-button'
 import { RoundButton } from '@/components/ui/round-button'
+import { StateMessage } from '@/components/ui/state-message'
 import { useGiftForm } from '@/hooks/gift/use-gift-form'
 import { useIsOnline } from '@/hooks/use-is-online'
 
@@ -42,17 +44,38 @@ export function GiftForm({ sender, country, notice, onReview }: Props) {
       : t('form.needsCoins', { minimum: MIN_GIFT_COINS })
   }
   const blocker = findBlocker()
+  const { isDirty } = form.formState
+  const balanceMessage = hasEnoughCoins
+    ? t('form.balance', { count: sender.coinBalance })
+    : t('form.lowBalance', { minimum: MIN_GIFT_COINS })
+  const listButton = (
+    <RoundButton
+      icon="time-outline"
+      label={t('list.title')}
+      onPress={() => navigation.navigate('GiftList')}
+    />
+  )
+
+  // A form with typed text stays open when the balance drops.
+  if (!hasEnoughCoins && !isDirty) {
+    return (
+      <StackScreen title={t('title')} action={listButton}>
+        {notice}
+        <StateMessage
+          scene="gift"
+          title={t('form.title')}
+          message={balanceMessage}
+        >
+          <BrowseMenuButton />
+        </StateMessage>
+      </StackScreen>
+    )
+  }
 
   return (
     <StackScreen
       title={t('title')}
-      action={
-        <RoundButton
-          icon="time-outline"
-          label={t('list.title')}
-          onPress={() => navigation.navigate('GiftList')}
-        />
-      }
+      action={listButton}
       footer={
         <PillButton
           label={blocker ?? t('form.review')}
@@ -65,11 +88,7 @@ export function GiftForm({ sender, country, notice, onReview }: Props) {
       <IllustratedBanner
         scene="gift"
         title={t('form.title')}
-        message={
-          hasEnoughCoins
-            ? t('form.balance', { count: sender.coinBalance })
-            : t('form.lowBalance', { minimum: MIN_GIFT_COINS })
-        }
+        message={balanceMessage}
       />
       <GiftFields form={form} coinBalance={sender.coinBalance} />
       <AppText size="secondary" tone="muted" className="px-4 text-center">
@@ -78,10 +97,7 @@ export function GiftForm({ sender, country, notice, onReview }: Props) {
           dayCount: GIFT_EXPIRY_DAYS,
         })}
       </AppText>
-      <DiscardGuard
-        title={t('form.discardTitle')}
-        hasUnsavedInput={form.formState.isDirty}
-      />
+      <DiscardGuard title={t('form.discardTitle')} hasUnsavedInput={isDirty} />
     </StackScreen>
   )
 }

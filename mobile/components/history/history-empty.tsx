@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
+import { BrowseMenuButton } from '@/components/menu/browse-menu-button'
 import { PillButton } from '@/components/ui/pill-button'
 import { StateMessage } from '@/components/ui/state-message'
-import { useOpenTab } from '@/hooks/use-open-tab'
 
 interface Props {
   isFiltered: boolean
@@ -11,7 +11,6 @@ interface Props {
 
 export function HistoryEmpty({ isFiltered, onClearFilter }: Props) {
   const { t } = useTranslation('history')
-  const openTab = useOpenTab()
   if (isFiltered) {
     return (
       <StateMessage
@@ -25,11 +24,11 @@ export function HistoryEmpty({ isFiltered, onClearFilter }: Props) {
   }
   return (
     <StateMessage
-      icon="receipt-outline"
+      scene="receipt"
       title={t('empty.title')}
       message={t('empty.message')}
     >
-      <PillButton label={t('empty.action')} onPress={() => openTab('Menu')} />
+      <BrowseMenuButton />
     </StateMessage>
   )
 }

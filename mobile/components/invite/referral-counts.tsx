@@ -28,8 +28,11 @@ export function ReferralCounts({ joined, qualified }: ReferralSummary) {
   const { t } = useTranslation('invite')
   return (
     <View className="flex-row gap-2">
-      <CountTile label={t('counts.joined')} count={joined} />
-      <CountTile label={t('counts.qualified')} count={qualified} />
+      <CountTile label={t('counts.joined', { count: joined })} count={joined} />
+      <CountTile
+        label={t('counts.qualified', { count: qualified })}
+        count={qualified}
+      />
       <CountTile
         label={t('counts.coins')}
         count={qualified * REFERRAL_BONUS_COINS}

@@ -2,18 +2,17 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { LocationSheet } from '@/components/location/location-sheet'
+import { BrowseMenuButton } from '@/components/menu/browse-menu-button'
 import { PillButton } from '@/components/ui/pill-button'
 import { StateMessage } from '@/components/ui/state-message'
 import { useCurrentLocation } from '@/hooks/catalog/use-locations'
-import { useOpenTab } from '@/hooks/use-open-tab'
 
 export function MissingItem({
   isServedElsewhere,
 }: {
   isServedElsewhere: boolean
 }) {
-  const { t } = useTranslation('item')
-  const openTab = useOpenTab()
+  const { t } = useTranslation(['item', 'common'])
   const location = useCurrentLocation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
@@ -24,7 +23,7 @@ export function MissingItem({
         title={t('gone.title')}
         message={t('gone.message')}
       >
-        <PillButton label={t('gone.browse')} onPress={() => openTab('Menu')} />
+        <BrowseMenuButton />
       </StateMessage>
     )
   }
@@ -35,14 +34,10 @@ export function MissingItem({
       message={t('gone.elsewhereMessage')}
     >
       <PillButton
-        label={t('gone.changeLocation')}
+        label={t('common:changeLocation')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <PillButton
-        label={t('gone.browse')}
-        variant="outline"
-        onPress={() => openTab('Menu')}
-      />
+      <BrowseMenuButton variant="outline" />
       <LocationSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

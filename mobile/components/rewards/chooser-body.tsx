@@ -11,6 +11,7 @@ import { useRewardChoices } from '@/hooks/rewards/use-reward-offers'
 import { describeRewardBlocker } from '@/lib/text/describe-reward-blocker'
 
 import { ChoiceBrowser, type ChoiceBrowserProps } from './choice-browser'
+import { NoChoices, type NoChoicesActions } from './no-choices'
 
 function GridSkeleton() {
   return (
@@ -25,7 +26,10 @@ function GridSkeleton() {
   )
 }
 
-interface Props extends Omit<ChoiceBrowserProps, 'rewardClass' | 'choices'> {
+interface Props
+  extends
+    Omit<ChoiceBrowserProps, 'rewardClass' | 'choices'>,
+    NoChoicesActions {
   reward: Reward
   offer: RewardAvailability | null
   isBagFull: boolean
@@ -35,6 +39,8 @@ export function ChooserBody({
   reward,
   offer,
   isBagFull,
+  onChangeLocation,
+  onBrowseMenu,
   ...browserProps
 }: Props) {
   const { t } = useTranslation('rewards')
@@ -56,12 +62,13 @@ export function ChooserBody({
     ) : (
       <GridSkeleton />
     )
-  if (choices.length === 0) {
+  if (choices.every(({ status }) => status === 'soldOut')) {
     return (
-      <StateMessage
-        icon="cafe-outline"
-        title={t(`card.${reward.rewardClass}`, { count: 0 })}
-        message={t('chooser.empty')}
+      <NoChoices
+        rewardClass={reward.rewardClass}
+        reason={choices.length > 0 ? 'soldOut' : 'notServed'}
+        onChangeLocation={onChangeLocation}
+        onBrowseMenu={onBrowseMenu}
       />
     )
   }

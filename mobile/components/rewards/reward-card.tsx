@@ -51,17 +51,17 @@ export function RewardCard({ reward }: { reward: Reward }) {
   const isSignedIn = useIsSignedIn()
   const isCompact = useIsCompact()
   const offer = useRewardOffer(reward)
-  const choices = useRewardChoices(reward).choices?.filter(
-    ({ status }) => status !== 'soldOut',
-  )
+  const { choices } = useRewardChoices(reward)
   const [isChooserOpen, setIsChooserOpen] = useState(false)
 
   const { rewardClass, costCoins } = reward
   const name = t(`common:rewardName.${rewardClass}`)
+  const availableChoices = choices?.filter(({ status }) => status !== 'soldOut')
   const detail =
     describeRewardBlocker(offer) ??
-    (choices && t(`card.${rewardClass}`, { count: choices.length }))
-  const canChoose = offer?.status === 'available' && choices?.length !== 0
+    (availableChoices &&
+      t(`card.${rewardClass}`, { count: availableChoices.length }))
+  const canChoose = offer?.status === 'available'
   const coverEntry = choices?.[0]?.entry
 
   return (
@@ -82,6 +82,7 @@ export function RewardCard({ reward }: { reward: Reward }) {
         <ItemPicture
           url={coverEntry?.thumbnailUrl ?? null}
           placeholderColor={coverEntry?.imageColor}
+          isGreyed={coverEntry?.available === false}
           className="min-h-24 w-24 self-stretch rounded-field"
         />
         <View

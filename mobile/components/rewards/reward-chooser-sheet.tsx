@@ -5,11 +5,13 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { LocationSheet } from '@/components/location/location-sheet'
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { ModalSheet } from '@/components/ui/modal-sheet'
 import { useRewardOffer } from '@/hooks/rewards/use-reward-offers'
 import { useRewardPick } from '@/hooks/rewards/use-reward-pick'
+import { useOpenTab } from '@/hooks/use-open-tab'
 import { joinDetails } from '@/lib/text/describe-order'
 import { useBagStore } from '@/stores/bag.store'
 import { useSessionStore } from '@/stores/session.store'
@@ -55,6 +57,8 @@ function useIsSheetVisible(isOpen: boolean, onClose: () => void): boolean {
 function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
   const { t } = useTranslation(['rewards', 'common'])
   const navigation = useNavigation()
+  const openTab = useOpenTab()
+  const [isChangingLocation, setIsChangingLocation] = useState(false)
   const isVisible = useIsSheetVisible(isOpen, onClose)
   const { pick, isBagFull, addChoice, undoPick } = useRewardPick(
     reward,
@@ -79,6 +83,11 @@ function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
     navigation.navigate('Bag')
   }
 
+  function browseMenu() {
+    onClose()
+    openTab('Menu')
+  }
+
   const count = reward.costCoins
   const title = t(
     `chooser.${replacedLineId ? 'swapTitle' : 'title'}.${reward.rewardClass}`,
@@ -89,34 +98,42 @@ function ChooserSheet({ reward, isOpen, onClose, replacedLineId }: Props) {
       t('chooser.remaining', { coins: offer.remainingCoins }),
   ])
   return (
-    <ModalSheet
-      isFullHeight
-      isOpen={isVisible}
-      onClose={onClose}
-      title={pick ? t('added.title') : title}
-      subtitle={
-        <CoinSubtitle text={pick ? t('inBag.coins', { count }) : costText} />
-      }
-    >
-      {pick ? (
-        <PickConfirmation
-          pick={pick}
-          onCustomise={() => customiseChoice(pick.choice)}
-          onUndo={() => undoPick(pick)}
-          onViewBag={viewBag}
-        />
-      ) : (
-        <ChooserBody
-          reward={reward}
-          offer={offer}
-          isBagFull={isBagFull}
-          savedPosition={position}
-          onSavePosition={setPosition}
-          onChoose={addChoice}
-          onCustomise={customiseChoice}
-        />
-      )}
-    </ModalSheet>
+    <>
+      <ModalSheet
+        isFullHeight
+        isOpen={isVisible && !isChangingLocation}
+        onClose={onClose}
+        title={pick ? t('added.title') : title}
+        subtitle={
+          <CoinSubtitle text={pick ? t('inBag.coins', { count }) : costText} />
+        }
+      >
+        {pick ? (
+          <PickConfirmation
+            pick={pick}
+            onCustomise={() => customiseChoice(pick.choice)}
+            onUndo={() => undoPick(pick)}
+            onViewBag={viewBag}
+          />
+        ) : (
+          <ChooserBody
+            reward={reward}
+            offer={offer}
+            isBagFull={isBagFull}
+            savedPosition={position}
+            onSavePosition={setPosition}
+            onChoose={addChoice}
+            onCustomise={customiseChoice}
+            onChangeLocation={() => setIsChangingLocation(true)}
+            onBrowseMenu={browseMenu}
+          />
+        )}
+      </ModalSheet>
+      <LocationSheet
+        isOpen={isVisible && isChangingLocation}
+        onClose={() => setIsChangingLocation(false)}
+      />
+    </>
   )
 }
 

@@ -73,7 +73,7 @@ test('Invite counts a friend who joined apart from those who qualified', async (
 
   await openApp('/invite', inviter)
 
-  await expect(page.getByLabel('Friends joined: 1')).toBeVisible()
+  await expect(page.getByLabel('Friend joined: 1')).toBeVisible()
   await expect(page.getByLabel('Friends qualified: 0')).toBeVisible()
 })
 

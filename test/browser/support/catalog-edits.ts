@@ -34,3 +34,31 @@ export async function setDrinkRewardCost(cafe, costCoins) {
     await cafe.owner.put(`/staff/rewards/${reward.id}`, { costCoins }),
   )
 }
+
+/** The names of the items at Alder Street that a reward covers. */
+async function listRewardItemNames(cafe, rewardClass) {
+  const location = await cafe.findLocation()
+  const { body: menu } = await cafe.guest.get(`/menu?locationId=${location.id}`)
+  return menu.items
+    .filter((item) => item.rewardClass === rewardClass)
+    .map(({ name }) => name)
+}
+
+export async function markRewardItemsSoldOut(cafe, rewardClass) {
+  for (const name of await listRewardItemNames(cafe, rewardClass)) {
+    await markSoldOut(cafe, name)
+  }
+}
+
+/** Leaves the reward's items served at Canal Yard only. */
+export async function moveRewardItems(cafe, rewardClass) {
+  const location = await cafe.findLocation('Canal Yard')
+  for (const name of await listRewardItemNames(cafe, rewardClass)) {
+    await updateItem(cafe, name, { locationIds: [location.id] })
+  }
+}
+
+export async function archiveLocation(cafe, locationName) {
+  const location = await cafe.findLocation(locationName)
+  getSuccessBody(await cafe.owner.delete(`/staff/locations/${location.id}`))
+}
