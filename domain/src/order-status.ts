@@ -8,6 +8,9 @@ export const ORDER_STATUSES = [
 ] as const
 export type OrderStatus = (typeof ORDER_STATUSES)[number]
 
+/** The `cancelReason` of an order that its member cancelled. */
+export const MEMBER_CANCEL_REASON = "At the customer's request"
+
 // preparing -> preparing is a change of prepMinutes.
 const NEXT_STATUSES: Record<OrderStatus, readonly OrderStatus[]> = {
   pendingPayment: ['paid', 'cancelled'],

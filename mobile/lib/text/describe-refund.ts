@@ -1,5 +1,6 @@
 import type { Order } from '@second-steep/domain/contracts/order'
 import { formatCents } from '@second-steep/domain/money'
+import { MEMBER_CANCEL_REASON } from '@second-steep/domain/order-status'
 import { t } from 'i18next'
 
 /** True once an order is cancelled or refunded, which undoes its coins. */
@@ -19,12 +20,19 @@ function describeRefundState({ refund, totalCents }: Order): string {
   )
 }
 
+function describeReason({ cancelReason, refund }: Order) {
+  // The stored text is worded for staff.
+  if (cancelReason === MEMBER_CANCEL_REASON)
+    return t('history:refund.cancelledByMember')
+  return cancelReason ?? refund?.reason
+}
+
 /** Why an order was reversed, and what became of its money and coins. */
 export function describeReversal(
   order: Order,
 ): { title: string; sentences: string[] } | null {
   if (!isOrderReversed(order)) return null
-  const reason = order.cancelReason ?? order.refund?.reason
+  const reason = describeReason(order)
   const sentences = reason ? [t('history:refund.reason', { reason })] : []
   sentences.push(describeRefundState(order))
   if (order.coinsSpent > 0) {

@@ -1,6 +1,9 @@
 import { idParamsSchema } from '@second-steep/domain/contracts/common'
 import { orderSchema } from '@second-steep/domain/contracts/order'
-import { canMemberCancel } from '@second-steep/domain/order-status'
+import {
+  canMemberCancel,
+  MEMBER_CANCEL_REASON,
+} from '@second-steep/domain/order-status'
 
 import { getMember } from '../access/guards'
 import type { ServerContext } from '../context'
@@ -8,8 +11,6 @@ import type { App } from '../http/app'
 import { createStatusConflict } from './change-status'
 import { cancelOrder, withLockedOrder } from './order-actions'
 import { createOrderNotFound, getOrder } from './order-queries'
-
-const MEMBER_CANCEL_REASON = "At the customer's request"
 
 export function registerTrackingRoutes(app: App, context: ServerContext): void {
   const schema = { params: idParamsSchema, response: { 200: orderSchema } }

@@ -57,6 +57,7 @@ test('a member cancels an order that the kitchen has not accepted', async ({
   await getButton(page, 'Cancel order').click()
   await getButton(page.getByRole('dialog'), 'Cancel order').click()
 
+  await expect(getVisibleText(page, 'You asked us to cancel')).toBeVisible()
   await expect(getVisibleText(page, 'We refunded $5.20.')).toBeVisible()
   await expect(page.getByRole('dialog')).toBeHidden()
   expect(cafe.standIns.payments.refunds).toEqual([
