@@ -5,7 +5,7 @@ import { publishOrderEvent } from '../orders/change-status'
 import { withLockedOrder } from '../orders/order-actions'
 import type { RefundOutcome } from '../services/payment-provider'
 import {
-  attemptInBatches,
+  runDueAttempts,
   getLeaseExpiry,
   getRetryTime,
   isAttemptDue,
@@ -85,5 +85,5 @@ export async function retryRefunds(context: ServerContext): Promise<void> {
     .where('status', '=', 'pending')
     .where(isAttemptDue(context))
     .execute()
-  await attemptInBatches(context, dueRefunds, attemptRefund)
+  await runDueAttempts(context, dueRefunds, attemptRefund)
 }

@@ -7,11 +7,7 @@ import {
   getProcessorKey,
   scheduleChargeRetry,
 } from './attempt-charge'
-import {
-  attemptInBatches,
-  getLeaseExpiry,
-  isAttemptDue,
-} from './retry-schedule'
+import { runDueAttempts, getLeaseExpiry, isAttemptDue } from './retry-schedule'
 import { settleCharge } from './settle-charge'
 
 // A timed-out charge can still land, so an early `notFound` is not definite.
@@ -71,5 +67,5 @@ export async function recoverCharges(context: ServerContext): Promise<void> {
     .select('orderId')
     .where(isAttemptDue(context))
     .execute()
-  await attemptInBatches(context, dueCharges, recoverCharge)
+  await runDueAttempts(context, dueCharges, recoverCharge)
 }

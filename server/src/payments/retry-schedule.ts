@@ -1,9 +1,10 @@
 import { type Expression, sql, type SqlBool } from 'kysely'
+import pMap from 'p-map'
 
 import type { ServerContext } from '../context'
 import { addMilliseconds, MINUTE_MS } from '../time'
 
-const BATCH_SIZE = 20
+const MAX_CONCURRENT_ATTEMPTS = 20
 const LEASE_MARGIN_MS = 1000
 const MAX_RETRY_DELAY_MS = MINUTE_MS
 // Exceeds every lease and retry delay, with a margin for clock skew.
@@ -37,22 +38,20 @@ export function getRetryTime(
 }
 
 /**
- * Runs `attempt` for each due row, BATCH_SIZE at a time. A failure is logged,
- * and that row is due again when its lease expires.
+ * Runs `attempt` for each due row. A failure is logged, and that row is due
+ * again when its lease expires.
  */
-export async function attemptInBatches(
+export async function runDueAttempts(
   context: ServerContext,
   dueRows: { orderId: string }[],
   attempt: (context: ServerContext, orderId: string) => Promise<void>,
 ): Promise<void> {
-  for (let index = 0; index < dueRows.length; index += BATCH_SIZE) {
-    const attempts = dueRows
-      .slice(index, index + BATCH_SIZE)
-      .map(({ orderId }) =>
-        attempt(context, orderId).catch((err) =>
-          context.logger.error({ err, orderId }, 'Payment attempt failed'),
-        ),
-      )
-    await Promise.all(attempts)
-  }
+  await pMap(
+    dueRows,
+    ({ orderId }) =>
+      attempt(context, orderId).catch((err) =>
+        context.logger.error({ err, orderId }, 'Payment attempt failed'),
+      ),
+    { concurrency: MAX_CONCURRENT_ATTEMPTS },
+  )
 }

@@ -1,27 +1,9 @@
+import pTimeout from 'p-timeout'
 import type { Logger } from 'pino'
 
 import type { Adapters } from './services'
 
 const UNKNOWN_OUTCOME = { status: 'unknown' } as const
-
-async function callWithTimeout<Result>(
-  call: () => Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () =>
-        reject(new DOMException(`Exceeded ${timeoutMs} ms`, 'TimeoutError')),
-      timeoutMs,
-    )
-  })
-  try {
-    return await Promise.race([call(), timeout])
-  } finally {
-    clearTimeout(timer)
-  }
-}
 
 /**
  * Bounds every adapter call by `timeoutMs`. A payment call that fails resolves
@@ -37,7 +19,10 @@ export function guardAdapters(
     call: () => Promise<Result>,
   ) {
     try {
-      return await callWithTimeout(call, timeoutMs)
+      // `Promise.resolve` also accepts an adapter method that is synchronous.
+      return await pTimeout(Promise.resolve(call()), {
+        milliseconds: timeoutMs,
+      })
     } catch (error) {
       // A vendor's message may quote a phone number or token, so it is dropped.
       const errorName = error instanceof Error ? error.name : typeof error
