@@ -5,6 +5,7 @@ import * as z from 'zod'
 import { getRouteAccess } from './access/guards'
 import { STAFF_COOKIE_NAME } from './access/staff-sessions'
 import type { App } from './http/app'
+import { UNLISTED_PUBLIC_ROUTE } from './http/route-options'
 
 const refusalSchema = z
   .object({
@@ -47,9 +48,5 @@ export async function registerOpenApi(app: App): Promise<void> {
     },
   })
 
-  app.get(
-    '/openapi.json',
-    { config: { access: 'public' }, schema: { hide: true } },
-    async () => app.swagger(),
-  )
+  app.get('/openapi.json', UNLISTED_PUBLIC_ROUTE, async () => app.swagger())
 }

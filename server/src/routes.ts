@@ -20,11 +20,9 @@ import {
   registerFulfilmentRoutes,
   registerReversalRoutes,
 } from './orders/staff-routes'
-import {
-  registerAppLinkRoutes,
-  registerPageAssetRoutes,
-  registerPageRoutes,
-} from './pages/routes'
+import { registerAppLinkRoutes } from './pages/app-link-routes'
+import { registerPageAssetRoutes } from './pages/asset-routes'
+import { registerPageRoutes } from './pages/routes'
 import { registerPassRoutes } from './pass/routes'
 import { registerProfileRoutes } from './profile/routes'
 import { registerReferralRoutes } from './referrals/routes'

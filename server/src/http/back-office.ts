@@ -3,12 +3,9 @@ import { extname } from 'node:path'
 import fastifyStatic from '@fastify/static'
 
 import type { App } from './app'
+import { UNLISTED_PUBLIC_ROUTE } from './route-options'
 
 const BASE_PATH = '/backoffice/'
-const ROUTE_OPTIONS = {
-  config: { access: 'public' },
-  schema: { hide: true },
-} as const
 
 /** Serves the built single-page app in `directory`. */
 export async function registerBackOffice(
@@ -18,12 +15,14 @@ export async function registerBackOffice(
   await app.register(fastifyStatic, { root: directory, serve: false })
 
   for (const url of ['/', '/backoffice']) {
-    app.get(url, ROUTE_OPTIONS, (_request, reply) => reply.redirect(BASE_PATH))
+    app.get(url, UNLISTED_PUBLIC_ROUTE, (_request, reply) =>
+      reply.redirect(BASE_PATH),
+    )
   }
 
   app.get<{ Params: { '*': string } }>(
     `${BASE_PATH}*`,
-    ROUTE_OPTIONS,
+    UNLISTED_PUBLIC_ROUTE,
     (request, reply) => {
       const filePath = request.params['*']
       // Vite puts a content hash in the name of each file under assets/.

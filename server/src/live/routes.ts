@@ -11,6 +11,7 @@ import { findMemberByToken } from '../access/member-sessions'
 import type { ServerContext } from '../context'
 import type { ListenerEvent } from '../database/live-listener'
 import type { App } from '../http/app'
+import { UNLISTED_PUBLIC_ROUTE } from '../http/route-options'
 import { type Audience, SocketRegistry } from './socket-registry'
 
 const HANDSHAKE_TIMEOUT_MS = 10_000
@@ -57,14 +58,11 @@ export function registerLiveRoutes(app: App, context: ServerContext): void {
     socket.send(JSON.stringify({ type: 'resync' } satisfies LiveMessage))
   }
 
-  app.get(
-    '/live',
-    { websocket: true, config: { access: 'public' }, schema: { hide: true } },
-    (socket) =>
-      readHandshake(context, socket).then(
-        (audiences) => subscribeSocket(socket, audiences),
-        () => socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Handshake failed'),
-      ),
+  app.get('/live', { ...UNLISTED_PUBLIC_ROUTE, websocket: true }, (socket) =>
+    readHandshake(context, socket).then(
+      (audiences) => subscribeSocket(socket, audiences),
+      () => socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Handshake failed'),
+    ),
   )
 
   app.get(

@@ -7,10 +7,7 @@ export const DELETION_PAGE: PublicPage = {
       "You can delete your Second Steep account at any time. It happens at once and can't be undone.",
   },
   template: `
-<section class="hero">
-  <h1>{{title}}</h1>
-  <p>{{summary}}</p>
-</section>
+{{> hero}}
 <section>
   <h2>In the app</h2>
   <ol class="steps">

@@ -7,10 +7,7 @@ export const PRIVACY_PAGE: PublicPage = {
       "We keep what we need to make your order and count your coins. We don't sell it, and the app shows no advertising.",
   },
   template: `
-<section class="hero">
-  <h1>{{title}}</h1>
-  <p>{{summary}}</p>
-</section>
+{{> hero}}
 <section>
   <h2>What we keep</h2>
   <ul>

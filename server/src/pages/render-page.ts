@@ -26,6 +26,12 @@ const LAYOUT_TEMPLATE = `<!doctype html>
   </body>
 </html>`
 
+const HERO_TEMPLATE = `
+<section class="hero">
+  <h1>{{title}}</h1>
+  <p>{{summary}}</p>
+</section>`
+
 const CONTACTS_TEMPLATE = `
 {{#locations}}
 <address>
@@ -36,7 +42,7 @@ const CONTACTS_TEMPLATE = `
 {{/locations}}`
 
 export interface PublicPage {
-  /** A Mustache template, which may include the `contacts` partial. */
+  /** A Mustache template, which may include the `hero` and `contacts` partials. */
   template: string
   view: { title: string; summary: string } & Record<string, unknown>
 }
@@ -48,6 +54,7 @@ export async function renderPage(
   const view = { ...page.view, locations: await listLocationContacts(context) }
   return Mustache.render(LAYOUT_TEMPLATE, view, {
     content: page.template,
+    hero: HERO_TEMPLATE,
     contacts: CONTACTS_TEMPLATE,
   })
 }
