@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
 import { FloatingTabs } from '@/components/navigation/floating-tabs'
+import { usePreloadedTabs } from '@/hooks/use-preloaded-tabs'
 
 import type { TabRoutes } from './routes'
 import { HistoryScreen } from './tabs/history-screen'
@@ -11,9 +12,13 @@ import { RewardsScreen } from './tabs/rewards-screen'
 const Tab = createBottomTabNavigator<TabRoutes>()
 
 export function MainTabs() {
+  const preloadedTabs = usePreloadedTabs()
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.includes(route.name),
+      })}
       tabBar={(props) => <FloatingTabs {...props} />}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />

@@ -1,6 +1,4 @@
-import { MAX_REQUEST_LENGTH } from '@second-steep/domain/limits'
 import type { MenuEntry } from '@second-steep/domain/menu-index'
-import { countCodePoints } from '@second-steep/domain/text'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
@@ -11,19 +9,18 @@ import {
 
 import type { StackRoutes } from '@/app/routes'
 import { BagFullNotice } from '@/components/bag/bag-full-notice'
+import { DeferredContent } from '@/components/layout/deferred-content'
 import { ScreenBody } from '@/components/layout/screen-body'
 import { DiscardGuard } from '@/components/navigation/discard-guard'
 import { ItemPicture } from '@/components/ui/item-picture'
-import { TextField } from '@/components/ui/text-field'
 import { useItemForm } from '@/hooks/item/use-item-form'
 import { useSaveLine } from '@/hooks/item/use-save-line'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 
+import { ItemChoices } from './item-choices'
 import { ItemFooter } from './item-footer'
 import { ItemHeader } from './item-header'
-import { ItemRewardChoice } from './item-reward-choice'
 import { ItemSummary } from './item-summary'
-import { OptionGroup } from './option-group'
 
 const HEADER_HEIGHT = 52
 
@@ -75,35 +72,9 @@ export function ItemEditor({ entry, params }: Props) {
           }}
         >
           <ItemSummary entry={entry} form={form} />
-          {entry.available && (
-            <ItemRewardChoice
-              offer={form.rewardOffer}
-              isReward={form.isReward}
-              onChange={form.setIsReward}
-            />
-          )}
-          {entry.groups.map((group) => (
-            <OptionGroup
-              key={group.id}
-              group={group}
-              optionIds={form.optionIds}
-              onChange={form.setOptionIds}
-            />
-          ))}
-          {entry.available && (
-            <TextField
-              multiline
-              label={t('request.label')}
-              placeholder={t('request.placeholder')}
-              note={t('request.counter', {
-                length: countCodePoints(form.request.trim()),
-                max: MAX_REQUEST_LENGTH,
-              })}
-              value={form.request}
-              onChangeText={form.setRequest}
-              error={form.requestError}
-            />
-          )}
+          <DeferredContent>
+            <ItemChoices entry={entry} form={form} />
+          </DeferredContent>
         </View>
       </ScreenBody>
       <DiscardGuard
