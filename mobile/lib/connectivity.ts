@@ -2,14 +2,13 @@ import NetInfo from '@react-native-community/netinfo'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
-import { apiClient, resolveApiUrl } from '@/api/client'
+import { apiClient } from '@/api/client'
 
-const HEALTH_PATH = '/health'
 const OFFLINE_PROBE_INTERVAL_MS = 3000
 
 /** The client's interceptors record the outcome in onlineManager. */
 export function probeApi() {
-  apiClient.head(HEALTH_PATH).catch(() => undefined)
+  apiClient.head('/health').catch(() => undefined)
 }
 
 /**
@@ -17,7 +16,8 @@ export function probeApi() {
  * because a connected network may still not reach the API.
  */
 export function monitorConnectivity() {
-  NetInfo.configure({ reachabilityUrl: resolveApiUrl(HEALTH_PATH) })
+  // NetInfo's own probe would duplicate ours, and defaults to a Google URL.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
 
   onlineManager.setEventListener(() => {
     const removeNetInfoListener = NetInfo.addEventListener(probeApi)
