@@ -4,7 +4,7 @@ import type {
 } from '@second-steep/domain/contracts/staff/catalog'
 import { type Expression, sql } from 'kysely'
 
-import type { Transaction } from '../database/database'
+import type { Database, Transaction } from '../database/database'
 import { describePicture } from './describe-picture'
 
 const NO_PICTURE = { imageUrl: null, thumbnailUrl: null, imageColor: null }
@@ -30,6 +30,7 @@ export async function loadItems(
         .innerJoin('locations', 'locations.id', 'locationId')
         .select('locationId')
         .whereRef('itemId', '=', 'menuItems.id')
+        .where('locations.isArchived', '=', false)
         .orderBy('locations.position')
       const groups = eb
         .selectFrom('itemModifierGroups')
@@ -87,8 +88,8 @@ export async function loadModifierGroups(
   }))
 }
 
-export function loadLocations(transaction: Transaction) {
-  return transaction
+export function loadLocations(database: Database) {
+  return database
     .selectFrom('locations')
     .selectAll()
     .orderBy('position')

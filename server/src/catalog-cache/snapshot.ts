@@ -6,7 +6,10 @@ import type {
   StaffLocation,
   StaffMenu,
 } from '@second-steep/domain/contracts/staff/catalog'
-import { buildLocationMenu } from '@second-steep/domain/location-menu'
+import {
+  buildLocationMenu,
+  omitArchived,
+} from '@second-steep/domain/location-menu'
 import { buildMenuIndex, type MenuIndex } from '@second-steep/domain/menu-index'
 import { getOpeningState } from '@second-steep/domain/opening-hours'
 
@@ -70,7 +73,10 @@ export function buildSnapshot({
 }: CatalogRecords): CatalogSnapshot {
   return {
     locations: new Map(
-      locations.map((row) => [row.id, buildLocationSnapshot(row, staffMenu)]),
+      omitArchived(locations).map((row) => [
+        row.id,
+        buildLocationSnapshot(row, staffMenu),
+      ]),
     ),
     rewards: staffMenu.rewards,
     staffMenu,

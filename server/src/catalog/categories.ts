@@ -1,40 +1,18 @@
 import type { CategoryInput } from '@second-steep/domain/contracts/staff/menu-input'
-import { foldText } from '@second-steep/domain/text'
 
 import type { Transaction } from '../database/database'
 import { Refusal } from '../http/refusal'
-import { incrementVersion } from './records'
-
-async function findCategoryByName(transaction: Transaction, name: string) {
-  const categories = await transaction
-    .selectFrom('categories')
-    .selectAll()
-    .execute()
-  return categories.find(
-    (category) => foldText(category.name) === foldText(name),
-  )
-}
-
-async function assertNameIsFree(
-  transaction: Transaction,
-  name: string,
-  ownId?: string,
-) {
-  const category = await findCategoryByName(transaction, name)
-  if (category && category.id !== ownId) {
-    const kind = category.isArchived ? 'an archived category' : 'a category'
-    throw new Refusal(
-      'categoryNameTaken',
-      `There is already ${kind} called ${category.name}.`,
-    )
-  }
-}
+import {
+  assertNameIsUnique,
+  findRecordByName,
+  incrementVersion,
+} from './records'
 
 export async function createCategory(
   transaction: Transaction,
   name: string,
 ): Promise<string> {
-  await assertNameIsFree(transaction, name)
+  await assertNameIsUnique(transaction, 'categories', name)
   const { id } = await transaction
     .insertInto('categories')
     .values({ name })
@@ -47,7 +25,7 @@ export async function findOrCreateCategory(
   transaction: Transaction,
   name: string,
 ): Promise<string> {
-  const category = await findCategoryByName(transaction, name)
+  const category = await findRecordByName(transaction, 'categories', name)
   if (category?.isArchived) {
     throw new Refusal(
       'categoryArchived',
@@ -63,7 +41,7 @@ export async function renameCategory(
   { name, version }: CategoryInput,
 ): Promise<void> {
   await incrementVersion(transaction, 'categories', id, version)
-  await assertNameIsFree(transaction, name, id)
+  await assertNameIsUnique(transaction, 'categories', name, id)
   await transaction
     .updateTable('categories')
     .set({ name })

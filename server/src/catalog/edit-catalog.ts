@@ -5,6 +5,11 @@ import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { Transaction } from '../database/database'
 import { publishLiveEvent } from '../database/live-events'
+import {
+  createRecordOnce,
+  type CreationRequest,
+} from '../staff/create-record-once'
+import { getRecordById } from './records'
 
 export interface CatalogEditor {
   transaction: Transaction
@@ -36,5 +41,20 @@ export function editCatalog<Result>(
     })
     await publishLiveEvent(transaction, { type: 'catalog' })
     return result
+  })
+}
+
+/** Creates a record once for each idempotency key, and returns it as it now stands. */
+export function addCatalogRecord<Body, Row extends { id: string }>(
+  context: ServerContext,
+  request: CreationRequest & { body: Body },
+  createRecord: (editor: CatalogEditor, body: Body) => Promise<string>,
+  loadRecords: (transaction: Transaction, id: string) => Promise<Row[]>,
+): Promise<Row> {
+  return editCatalog(context, request, async (editor) => {
+    const id = await createRecordOnce(editor.transaction, request, () =>
+      createRecord(editor, request.body),
+    )
+    return getRecordById(await loadRecords(editor.transaction, id), id)
   })
 }

@@ -3,33 +3,36 @@ import type {
   ItemUpdate,
 } from '@second-steep/domain/contracts/staff/menu-input'
 import { formatCents } from '@second-steep/domain/money'
+import { sql } from 'kysely'
 
 import type { Transaction } from '../database/database'
 import { findOrCreateCategory } from './categories'
 import type { CatalogEditor } from './edit-catalog'
 import { assertRecordsExist, incrementVersion } from './records'
 
-/** A location that stays keeps its sold-out state. */
+/** Rows that stay keep their sold-out state. Those of archived locations all stay. */
 async function replaceLocations(
   transaction: Transaction,
   itemId: string,
   locationIds: string[],
 ) {
   await assertRecordsExist(transaction, 'locations', locationIds)
-  const previousRows = await transaction
+  const removedLocationIds = transaction
+    .selectFrom('locations')
+    .select('id')
+    .where('isArchived', '=', false)
+    .where('id', '<>', sql<string>`all(${locationIds})`)
+  await transaction
     .deleteFrom('locationItems')
     .where('itemId', '=', itemId)
-    .returningAll()
+    .where('locationId', 'in', removedLocationIds)
     .execute()
   if (locationIds.length === 0) return
-  const rows = locationIds.map(
-    (locationId) =>
-      previousRows.find((row) => row.locationId === locationId) ?? {
-        itemId,
-        locationId,
-      },
-  )
-  await transaction.insertInto('locationItems').values(rows).execute()
+  await transaction
+    .insertInto('locationItems')
+    .values(locationIds.map((locationId) => ({ itemId, locationId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute()
 }
 
 async function replaceGroups(

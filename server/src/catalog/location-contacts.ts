@@ -1,5 +1,6 @@
 import { formatPhone } from '@second-steep/domain/phone'
 
+import { listLocations } from '../catalog-cache/snapshot'
 import type { ServerContext } from '../context'
 
 export async function listLocationContacts({
@@ -7,15 +8,12 @@ export async function listLocationContacts({
   clock,
   settings,
 }: ServerContext) {
-  const { locations } = await catalog.getSnapshot()
-  return [...locations.values()].map((entry) => {
-    const { id, name, address, phone } = entry.getLocation(clock.now())
-    return {
-      id,
-      name,
-      address,
-      phone,
-      formattedPhone: formatPhone(phone, settings.CAFE_COUNTRY),
-    }
-  })
+  const locations = listLocations(await catalog.getSnapshot(), clock.now())
+  return locations.map(({ id, name, address, phone }) => ({
+    id,
+    name,
+    address,
+    phone,
+    formattedPhone: formatPhone(phone, settings.CAFE_COUNTRY),
+  }))
 }

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@second-steep/domain/contracts/common'
 import { staffLocationSchema } from '@second-steep/domain/contracts/staff/catalog'
+import { optionalIdempotencyHeadersSchema } from '@second-steep/domain/contracts/staff/idempotency'
 import {
   createLocationInputSchema,
   createLocationUpdateSchema,
@@ -8,32 +9,29 @@ import * as z from 'zod'
 
 import { getStaff } from '../access/guards'
 import { loadLocations } from '../catalog-cache/load-catalog'
-import { listLocations, toStaffLocation } from '../catalog-cache/snapshot'
+import { toStaffLocation } from '../catalog-cache/snapshot'
 import type { ServerContext } from '../context'
-import type { Transaction } from '../database/database'
 import type { App } from '../http/app'
 import { Refusal } from '../http/refusal'
-import { editCatalog } from './edit-catalog'
+import { addCatalogRecord, editCatalog } from './edit-catalog'
 import { createLocation, hasSettingsChange, updateLocation } from './locations'
 import { getRecordById } from './records'
 
 export function registerLocationRoutes(app: App, context: ServerContext): void {
-  const { catalog, clock, settings } = context
-
-  async function loadLocation(transaction: Transaction, id: string) {
-    const row = getRecordById(await loadLocations(transaction), id)
-    return toStaffLocation(row, clock.now())
-  }
+  const { database, clock, settings } = context
 
   app.get(
     '/staff/locations',
     {
       schema: {
-        summary: 'List the locations with their versions',
+        summary: 'List the locations, with archived ones',
         response: { 200: z.array(staffLocationSchema) },
       },
     },
-    async () => listLocations(await catalog.getSnapshot(), clock.now()),
+    async () =>
+      (await loadLocations(database)).map((row) =>
+        toStaffLocation(row, clock.now()),
+      ),
   )
 
   app.post(
@@ -41,16 +39,19 @@ export function registerLocationRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Add a location',
+        headers: optionalIdempotencyHeadersSchema,
         body: createLocationInputSchema(settings.CAFE_COUNTRY),
         response: { 201: staffLocationSchema },
       },
     },
     async (request, reply) => {
-      const location = await editCatalog(context, request, async (editor) => {
-        const id = await createLocation(editor, request.body)
-        return loadLocation(editor.transaction, id)
-      })
-      return reply.status(201).send(location)
+      const row = await addCatalogRecord(
+        context,
+        request,
+        createLocation,
+        loadLocations,
+      )
+      return reply.status(201).send(toStaffLocation(row, clock.now()))
     },
   )
 
@@ -75,7 +76,8 @@ export function registerLocationRoutes(app: App, context: ServerContext): void {
       }
       return editCatalog(context, request, async (editor) => {
         await updateLocation(editor, params.id, body)
-        return loadLocation(editor.transaction, params.id)
+        const rows = await loadLocations(editor.transaction)
+        return toStaffLocation(getRecordById(rows, params.id), clock.now())
       })
     },
   )

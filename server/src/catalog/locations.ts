@@ -3,32 +3,34 @@ import type {
   LocationUpdate,
 } from '@second-steep/domain/contracts/staff/location-input'
 import { formatTaxPercentage } from '@second-steep/domain/tax-rate'
-import { foldText } from '@second-steep/domain/text'
 
 import type { Transaction } from '../database/database'
-import { Refusal } from '../http/refusal'
 import type { CatalogEditor } from './edit-catalog'
-import { assertRecordsExist, incrementVersion, requireRecord } from './records'
+import {
+  assertNameIsUnique,
+  assertRecordsExist,
+  incrementVersion,
+  requireRecord,
+} from './records'
 
-/** Also stops a repeated request from adding a location twice. */
-async function assertNameIsFree(
+/**
+ * Makes the open forms of the items served at `locationId` stale, because
+ * saving one would write back its old `locationIds`. Returns those items.
+ */
+export function incrementItemVersions(
   transaction: Transaction,
-  name: string,
-  ownId?: string,
-) {
-  const locations = await transaction
-    .selectFrom('locations')
-    .select(['id', 'name'])
+  locationId: string,
+): Promise<{ id: string }[]> {
+  const itemIds = transaction
+    .selectFrom('locationItems')
+    .select('itemId')
+    .where('locationId', '=', locationId)
+  return transaction
+    .updateTable('menuItems')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .where('id', 'in', itemIds)
+    .returning('id')
     .execute()
-  const location = locations.find(
-    (location) => foldText(location.name) === foldText(name),
-  )
-  if (location && location.id !== ownId) {
-    throw new Refusal(
-      'locationNameTaken',
-      `There is already a location called ${location.name}.`,
-    )
-  }
 }
 
 async function copyMenu(
@@ -37,17 +39,7 @@ async function copyMenu(
   targetId: string,
 ) {
   await assertRecordsExist(transaction, 'locations', [sourceId])
-  const sourceItemIds = transaction
-    .selectFrom('locationItems')
-    .select('itemId')
-    .where('locationId', '=', sourceId)
-  // An open item form lacks the new location, and saving it would undo the copy.
-  const items = await transaction
-    .updateTable('menuItems')
-    .set((eb) => ({ version: eb('version', '+', 1) }))
-    .where('id', 'in', sourceItemIds)
-    .returning('id')
-    .execute()
+  const items = await incrementItemVersions(transaction, sourceId)
   if (items.length === 0) return
   const rows = items.map(({ id }) => ({ locationId: targetId, itemId: id }))
   await transaction.insertInto('locationItems').values(rows).execute()
@@ -57,7 +49,7 @@ export async function createLocation(
   { transaction, recordAudit }: CatalogEditor,
   { copyMenuFromId, hours, ...columns }: LocationInput,
 ): Promise<string> {
-  await assertNameIsFree(transaction, columns.name)
+  await assertNameIsUnique(transaction, 'locations', columns.name)
   const { id } = await transaction
     .insertInto('locations')
     .values({ ...columns, hours: JSON.stringify(hours) })
@@ -95,7 +87,8 @@ export async function updateLocation(
   if (hasSettingsChange(update)) {
     await incrementVersion(transaction, 'locations', id, version)
   }
-  if (columns.name) await assertNameIsFree(transaction, columns.name, id)
+  if (columns.name)
+    await assertNameIsUnique(transaction, 'locations', columns.name, id)
   const { name, taxRate } = await transaction
     .updateTable('locations')
     .set({ ...columns, hours: JSON.stringify(hours ?? previous.hours) })

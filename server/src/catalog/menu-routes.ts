@@ -6,6 +6,7 @@ import {
   staffModifierGroupSchema,
   staffRewardSchema,
 } from '@second-steep/domain/contracts/staff/catalog'
+import { optionalIdempotencyHeadersSchema } from '@second-steep/domain/contracts/staff/idempotency'
 import {
   categoryInputSchema,
   itemInputSchema,
@@ -23,7 +24,7 @@ import {
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
 import { createCategory, renameCategory } from './categories'
-import { editCatalog } from './edit-catalog'
+import { addCatalogRecord, editCatalog } from './edit-catalog'
 import { createItem, updateItem } from './items'
 import { createModifierGroup, updateModifierGroup } from './modifier-groups'
 import { getRecordById } from './records'
@@ -35,18 +36,17 @@ function registerCategoryRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Add a category',
+        headers: optionalIdempotencyHeadersSchema,
         body: categoryInputSchema,
         response: { 201: staffCategorySchema },
       },
     },
     async (request, reply) => {
-      const category = await editCatalog(
+      const category = await addCatalogRecord(
         context,
         request,
-        async ({ transaction }) => {
-          const id = await createCategory(transaction, request.body.name)
-          return getRecordById(await loadCategories(transaction), id)
-        },
+        ({ transaction }, { name }) => createCategory(transaction, name),
+        loadCategories,
       )
       return reply.status(201).send(category)
     },
@@ -77,15 +77,18 @@ function registerItemRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Add an item',
+        headers: optionalIdempotencyHeadersSchema,
         body: itemInputSchema,
         response: { 201: staffItemSchema },
       },
     },
     async (request, reply) => {
-      const item = await editCatalog(context, request, async (editor) => {
-        const id = await createItem(editor, request.body)
-        return getRecordById(await loadItems(editor.transaction, id), id)
-      })
+      const item = await addCatalogRecord(
+        context,
+        request,
+        createItem,
+        loadItems,
+      )
       return reply.status(201).send(item)
     },
   )
@@ -115,15 +118,18 @@ function registerModifierGroupRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Add a modifier group',
+        headers: optionalIdempotencyHeadersSchema,
         body: modifierGroupInputSchema,
         response: { 201: staffModifierGroupSchema },
       },
     },
     async (request, reply) => {
-      const group = await editCatalog(context, request, async (editor) => {
-        const id = await createModifierGroup(editor, request.body)
-        return getRecordById(await loadModifierGroups(editor.transaction), id)
-      })
+      const group = await addCatalogRecord(
+        context,
+        request,
+        createModifierGroup,
+        loadModifierGroups,
+      )
       return reply.status(201).send(group)
     },
   )

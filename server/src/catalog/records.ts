@@ -1,3 +1,5 @@
+import { foldText } from '@second-steep/domain/text'
+
 import type { Transaction } from '../database/database'
 import { createNotFoundRefusal, Refusal } from '../http/refusal'
 
@@ -11,8 +13,15 @@ const RECORD_LABELS = {
   rewards: 'reward',
 }
 
-export type ArchivableTable = 'categories' | 'menuItems' | 'modifierGroups'
-type VersionedTable = ArchivableTable | 'locations' | 'rewards'
+const NAME_TAKEN_CODES = {
+  categories: 'categoryNameTaken',
+  locations: 'locationNameTaken',
+} as const
+
+type UniqueNameTable = keyof typeof NAME_TAKEN_CODES
+export type ArchivableTable =
+  'categories' | 'menuItems' | 'modifierGroups' | 'locations'
+type VersionedTable = ArchivableTable | 'rewards'
 
 export function requireRecord<Row>(
   record: Row | undefined,
@@ -46,6 +55,33 @@ export async function assertRecordsExist(
     .execute()
   if (rows.length < ids.length)
     throw createNotFoundRefusal(RECORD_LABELS[table])
+}
+
+/** Ignores case and accents, and includes archived records. */
+export async function findRecordByName(
+  transaction: Transaction,
+  table: UniqueNameTable,
+  name: string,
+) {
+  const records = await transaction
+    .selectFrom(table)
+    .select(['id', 'name', 'isArchived'])
+    .execute()
+  return records.find((record) => foldText(record.name) === foldText(name))
+}
+
+export async function assertNameIsUnique(
+  transaction: Transaction,
+  table: UniqueNameTable,
+  name: string,
+  ownId?: string,
+): Promise<void> {
+  const record = await findRecordByName(transaction, table, name)
+  if (!record || record.id === ownId) return
+  throw new Refusal(
+    NAME_TAKEN_CODES[table],
+    `There is already ${record.isArchived ? 'an archived' : 'a'} ${RECORD_LABELS[table]} called ${record.name}.`,
+  )
 }
 
 /** Throws `staleVersion` when `expectedVersion` is given and is not current. */

@@ -6,10 +6,12 @@ import {
   tillCreditSchema,
   tillPurchaseSchema,
 } from '@second-steep/domain/contracts/staff/counter'
+import { optionalIdempotencyHeadersSchema } from '@second-steep/domain/contracts/staff/idempotency'
 
 import { getStaff } from '../access/guards'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
+import { createRecordOnce } from '../staff/create-record-once'
 import { adjustCoins } from './adjustments'
 import { findMemberId, getCounterMember } from './member-queries'
 import { creditTillPurchase } from './till-purchases'
@@ -68,6 +70,7 @@ export function registerCounterRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: "Adjust a member's coin balance",
+        headers: optionalIdempotencyHeadersSchema,
         params: idParamsSchema,
         body: adjustmentSchema,
         response: { 201: counterMemberSchema },
@@ -75,11 +78,17 @@ export function registerCounterRoutes(app: App, context: ServerContext): void {
     },
     async (request, reply) => {
       const userId = request.params.id
-      await adjustCoins(context, {
+      const adjustment = {
         ...request.body,
         userId,
         staffId: getStaff(request).id,
-      })
+      }
+      await context.database.transaction().execute((transaction) =>
+        createRecordOnce(transaction, request, async () => {
+          await adjustCoins(transaction, adjustment, context.clock.now())
+          return userId
+        }),
+      )
       return reply.status(201).send(await getCounterMember(context, userId))
     },
   )

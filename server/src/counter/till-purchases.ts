@@ -23,6 +23,7 @@ async function getLocationName(
     .selectFrom('locations')
     .select('name')
     .where('id', '=', locationId)
+    .where('isArchived', '=', false)
     .executeTakeFirstOrThrow(() => createNotFoundRefusal('location'))
   return name
 }

@@ -8,6 +8,7 @@ const LOCK_NAMESPACES = {
   pushToken: 3,
   staffEmail: 4,
   staffRole: 5,
+  staffRequest: 6,
 }
 
 /**

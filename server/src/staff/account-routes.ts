@@ -5,14 +5,17 @@ import {
   staffAccountSchema,
   staffAccountUpdateSchema,
 } from '@second-steep/domain/contracts/staff/account'
+import { optionalIdempotencyHeadersSchema } from '@second-steep/domain/contracts/staff/idempotency'
 import * as z from 'zod'
 
 import { getStaff } from '../access/guards'
 import { recordAuditEntry } from '../audit/record-entry'
 import type { ServerContext } from '../context'
 import type { App } from '../http/app'
+import { createRecordOnce } from './create-record-once'
 import {
   createStaffAccount,
+  getStaffAccount,
   listStaffAccounts,
   resetStaffPassword,
   updateStaffAccount,
@@ -37,23 +40,31 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     {
       schema: {
         summary: 'Add a staff account',
+        headers: optionalIdempotencyHeadersSchema,
         body: newStaffAccountSchema,
         response: { 201: staffAccountSchema },
       },
     },
     (request, reply) =>
       database.transaction().execute(async (transaction) => {
-        const now = clock.now()
-        const account = await createStaffAccount(transaction, request.body, now)
-        const entry = {
-          staffId: getStaff(request).id,
-          action: 'staff.create',
-          subjectId: account.id,
-          summary: `Added ${account.name} as ${account.role}`,
-        }
-        await recordAuditEntry(transaction, entry, now)
+        const id = await createRecordOnce(transaction, request, async () => {
+          const now = clock.now()
+          const account = await createStaffAccount(
+            transaction,
+            request.body,
+            now,
+          )
+          const entry = {
+            staffId: getStaff(request).id,
+            action: 'staff.create',
+            subjectId: account.id,
+            summary: `Added ${account.name} as ${account.role}`,
+          }
+          await recordAuditEntry(transaction, entry, now)
+          return account.id
+        })
         reply.status(201)
-        return account
+        return getStaffAccount(transaction, id)
       }),
   )
 

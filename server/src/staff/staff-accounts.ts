@@ -30,6 +30,17 @@ export function listStaffAccounts(database: Database): Promise<StaffAccount[]> {
     .execute()
 }
 
+export function getStaffAccount(
+  database: Database,
+  staffId: string,
+): Promise<StaffAccount> {
+  return database
+    .selectFrom('staffAccounts')
+    .select(ACCOUNT_COLUMNS)
+    .where('id', '=', staffId)
+    .executeTakeFirstOrThrow()
+}
+
 export async function createStaffAccount(
   database: Database,
   { name, email, role, password }: NewStaffAccount,

@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { expect, test } from 'vitest'
 
-import {
-  countOutcomes,
-  getProfile,
-  runConcurrently,
-} from '../../../test/support/membership'
+import { getProfile } from '../../../test/support/membership'
 import { startTestServer } from '../../../test/support/test-server'
 
 const server = await startTestServer()
@@ -51,14 +47,6 @@ test('a balance cannot be taken below zero', async () => {
   expect((await adjustCoins(member, { delta: -121 })).body.code).toBe(
     'insufficientCoins',
   )
-})
-
-test('a repeated request with expectedBalance applies once', async () => {
-  const member = await server.createMember()
-  const responses = await runConcurrently(3, () =>
-    adjustCoins(member, { expectedBalance: 0 }),
-  )
-  expect(countOutcomes(responses)).toEqual({ 201: 1, balanceChanged: 2 })
 })
 
 test.each([{ delta: 0 }, { delta: 1.5 }, { delta: 100_001 }, { reason: '  ' }])(

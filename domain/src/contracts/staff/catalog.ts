@@ -42,7 +42,7 @@ export type StaffModifierGroup = z.infer<typeof staffModifierGroupSchema>
 export const staffRewardSchema = rewardSchema.extend(versionShape)
 export type StaffReward = z.infer<typeof staffRewardSchema>
 
-export const staffLocationSchema = locationSchema.extend(versionShape)
+export const staffLocationSchema = locationSchema.extend(archivableShape)
 export type StaffLocation = z.infer<typeof staffLocationSchema>
 
 /** The menu of every location, archived records included, in display order. */

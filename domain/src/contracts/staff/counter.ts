@@ -81,10 +81,6 @@ export const adjustmentSchema = z.object({
       `An adjustment can be up to ${formatInteger(MAX_ADJUSTMENT_COINS)} coins.`,
     ),
   reason: createRequiredTextSchema('A reason', MAX_REASON_LENGTH),
-  expectedBalance: z
-    .int()
-    .optional()
-    .describe('Refused unless this is the balance, so a retry applies once'),
 })
 export type Adjustment = z.infer<typeof adjustmentSchema>
 

@@ -23,6 +23,12 @@ export interface StaffTables {
     address: string
     createdAt: Date
   }
+  staffRequests: {
+    staffId: string
+    keyHash: string
+    requestHash: string
+    recordId: string
+  }
   auditEntries: {
     id: Generated<string>
     staffId: string
