@@ -23,6 +23,7 @@ async function removeOrderedLines(order: Order) {
     lines: subtractOrderedLines(lines, order.lines),
     tableNumber: null,
     unavailableLines: [],
+    isLocationReplaced: false,
   }))
 }
 

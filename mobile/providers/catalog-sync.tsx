@@ -1,5 +1,5 @@
 import type { CafeLocation } from '@second-steep/domain/contracts/location'
-import { isTakingOrders } from '@second-steep/domain/fulfilment'
+import { isTakingOrders, MODES } from '@second-steep/domain/fulfilment'
 import { useEffect } from 'react'
 
 import { getServerNowMs } from '@/api/server-clock'
@@ -14,14 +14,15 @@ import { useBagStore } from '@/stores/bag.store'
 const OPENING_CHANGE_MARGIN_MS = 1000
 
 function selectDefaultLocation(locations: CafeLocation[]) {
-  const { locationId, updateBag } = useBagStore.getState()
+  const { locationId, assignLocation } = useBagStore.getState()
   if (locations.some(({ id }) => id === locationId)) return
   const location = locations.find(isTakingOrders) ?? locations[0]
-  if (location) updateBag({ locationId: location.id, mode: 'pickup' })
+  const mode = MODES.find((mode) => location?.modes.includes(mode))
+  if (location && mode) assignLocation(location.id, mode)
 }
 
 /**
- * Keeps the catalog cached for offline use, gives a new bag its location, and
+ * Keeps the catalog cached for offline use and the bag at a listed location, and
  * refetches the locations when one opens or closes.
  */
 export function CatalogSync() {

@@ -8,6 +8,7 @@ import {
   replaceBagLine,
   setLineQuantity,
 } from '@second-steep/domain/bag'
+import type { Mode } from '@second-steep/domain/fulfilment'
 import { restoreSavedBag } from '@second-steep/domain/saved-bag'
 import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
@@ -17,12 +18,17 @@ import { createJSONStorage, persist } from 'zustand/middleware'
 interface BagState extends Bag {
   /** The lines that the last change of location removed. Not persisted. */
   unavailableLines: BagLine[]
+  /** The bag moved because its location is no longer listed. Not persisted. */
+  isLocationReplaced: boolean
   updateBag(changes: Partial<Bag>): void
   setFulfilment(
     fulfilment: Omit<Bag, 'lines'>,
     unavailableLines: BagLine[],
   ): void
+  /** Gives a location to a bag that has none, or whose own is no longer listed. */
+  assignLocation(locationId: string, mode: Mode): void
   dismissUnavailableLines(): void
+  dismissReplacedLocation(): void
   addLine(draft: BagLineDraft): boolean
   insertLine(line: BagLine, index: number): boolean
   replaceLine(lineId: string, draft: BagLineDraft): boolean
@@ -49,16 +55,26 @@ export const useBagStore = create<BagState>()(
         tableNumber: null,
         lines: [],
         unavailableLines: [],
+        isLocationReplaced: false,
         updateBag: (changes) => set({ ...changes, unavailableLines: [] }),
         setFulfilment: (fulfilment, unavailableLines) =>
           set({
             ...fulfilment,
             unavailableLines,
+            isLocationReplaced: false,
             lines: get().lines.filter(
               (line) => !unavailableLines.includes(line),
             ),
           }),
+        assignLocation: (locationId, mode) =>
+          set({
+            locationId,
+            mode,
+            tableNumber: null,
+            isLocationReplaced: get().locationId !== null,
+          }),
         dismissUnavailableLines: () => set({ unavailableLines: [] }),
+        dismissReplacedLocation: () => set({ isLocationReplaced: false }),
         addLine: (draft) =>
           applyLines(addBagLine(get().lines, draft, randomUUID)),
         insertLine: (line, index) =>
