@@ -1,4 +1,5 @@
 import { getButton } from '../support/app-actions'
+import { markSoldOut } from '../support/catalog-edits'
 import { expect, test } from '../support/fixtures'
 
 function getStockSwitch(page, name) {
@@ -85,4 +86,19 @@ test("a barista sees no editing controls, even at an owner's address", async ({
     'Items',
     'Options',
   ])
+})
+
+test('search finds an option as well as items', async ({ openBackOffice }) => {
+  const page = await openBackOffice('barista', 'menu')
+  await page.getByLabel('Search items').fill('oat milk')
+
+  await expect(getStockSwitch(page, 'Oat milk')).toBeChecked()
+})
+
+test('the filter lists a sold-out option', async ({ cafe, openBackOffice }) => {
+  await markSoldOut(cafe, 'Latte', 'Oat milk')
+  const page = await openBackOffice('barista', 'menu')
+  await page.getByRole('switch', { name: 'Only sold out' }).click()
+
+  await expect(getStockSwitch(page, 'Oat milk')).not.toBeChecked()
 })

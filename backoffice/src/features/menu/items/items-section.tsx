@@ -1,10 +1,5 @@
-import type { StaffItem } from '@second-steep/domain/contracts/staff/catalog'
-import {
-  buildLocationMenu,
-  listActiveItems,
-} from '@second-steep/domain/location-menu'
+import { buildLocationMenu } from '@second-steep/domain/location-menu'
 import { buildMenuIndex } from '@second-steep/domain/menu-index'
-import { foldText } from '@second-steep/domain/text'
 import { useMemo, useState } from 'react'
 
 import { Card } from '../../../components/card'
@@ -16,14 +11,9 @@ import type { SectionProps } from '../section-props'
 import { SectionToolbar } from '../section-toolbar'
 import { ItemDialog } from './item-dialog'
 import { ItemRow } from './item-row'
+import { MatchingOptions } from './matching-options'
 import { NoItems } from './no-items'
-
-function matchesSearch(item: StaffItem, searchText: string): boolean {
-  const itemText = foldText(`${item.name} ${item.category}`)
-  return foldText(searchText)
-    .split(/\s+/)
-    .every((word) => itemText.includes(word))
-}
+import { filterItems, filterOptions } from './stock-filter'
 
 export function ItemsSection({ menu, location }: SectionProps) {
   const { isOwner } = useShell()
@@ -35,12 +25,13 @@ export function ItemsSection({ menu, location }: SectionProps) {
     [menu, location.id],
   )
 
-  const visibleItems = listActiveItems(menu)
-    .filter(({ id }) => isOwner || menuIndex.has(id))
-    .filter(
-      ({ id }) => !isSoldOutOnly || menuIndex.get(id)?.available === false,
-    )
-    .filter((item) => matchesSearch(item, searchText))
+  const filter = { searchText, isSoldOutOnly }
+  const isSearching = searchText.trim() !== ''
+  const visibleOptions =
+    isSearching || isSoldOutOnly ? filterOptions(menu, location.id, filter) : []
+  const visibleItems = filterItems(menu, menuIndex, filter).filter(
+    ({ id }) => isOwner || menuIndex.has(id),
+  )
   const categories = menu.categories
     .map((category) => ({
       ...category,
@@ -57,7 +48,7 @@ export function ItemsSection({ menu, location }: SectionProps) {
     <>
       <SectionToolbar addLabel="Add item" onAdd={editor.openNew}>
         <SearchField
-          label="Search items"
+          label="Search items and options"
           value={searchText}
           onChange={setSearchText}
           className="w-96"
@@ -68,9 +59,9 @@ export function ItemsSection({ menu, location }: SectionProps) {
           onChange={setIsSoldOutOnly}
         />
       </SectionToolbar>
-      {categories.length === 0 && (
+      {categories.length + visibleOptions.length === 0 && (
         <NoItems
-          isSearching={searchText.trim() !== ''}
+          isSearching={isSearching}
           isSoldOutOnly={isSoldOutOnly}
           onClearFilters={clearFilters}
         />
@@ -91,6 +82,7 @@ export function ItemsSection({ menu, location }: SectionProps) {
           </ul>
         </Card>
       ))}
+      <MatchingOptions options={visibleOptions} locationId={location.id} />
       {editor.isOpen && (
         <ItemDialog menu={menu} item={editor.record} onClose={editor.close} />
       )}

@@ -26,7 +26,7 @@ export function NoItems({
       <EmptyState
         icon={IoSearch}
         title="No items match"
-        description="Try part of the item's name, or its category. Milks and other extras are under Options."
+        description="Try part of the name of an item, a category or an option."
         action={showAllButton}
       />
     )
