@@ -2,14 +2,19 @@ import type {
   Report,
   ReportQuery,
 } from '@second-steep/domain/contracts/staff/report'
-import { useQuery } from '@tanstack/react-query'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
 
 import { api, fetchJson } from './client'
 
 export function useReportQuery(query: ReportQuery) {
   return useQuery({
     queryKey: ['report', query],
-    queryFn: () => fetchJson<Report>('/staff/report', query),
+    // The previous report stays visible while the next loads, so each carries its period.
+    queryFn: async () => ({
+      report: await fetchJson<Report>('/staff/report', query),
+      period: query,
+    }),
+    placeholderData: keepPreviousData,
   })
 }
 

@@ -44,3 +44,11 @@ test('Export CSV downloads the selected period', async () => {
     expect.stringContaining('Alder Street,1,6.00,0.50,1.00,7.50'),
   ])
 })
+
+test('the figures stay on screen while another period loads', async () => {
+  await expect(reports.getByText('1 order', { exact: true })).toBeVisible()
+  await reports.route('**/staff/report?*', () => undefined)
+  await reports.getByRole('button', { name: 'Today' }).click()
+
+  await expect(reports.locator('[aria-busy=true]')).toContainText('Net takings')
+})

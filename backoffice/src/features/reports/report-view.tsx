@@ -25,30 +25,36 @@ export function ReportView({
   query: ReportQuery
   today: string
 }) {
+  const reportQuery = useReportQuery(query)
   return (
-    <QueryView query={useReportQuery(query)} skeleton={skeleton}>
-      {(report) =>
-        report.rows.length === 0 ? (
-          <>
-            <EmptyState
-              icon={IoBarChartOutline}
-              title="No sales in this period"
-              description="Choose a longer period, or another location."
-            />
-            <CoinSummary report={report} />
-          </>
-        ) : (
-          <>
-            <SalesSummary totals={report.totals} />
-            <SalesChart period={query} today={today} rows={report.rows} />
-            <div className="grid grid-cols-1 gap-4 lg:grid-cols-[3fr_2fr]">
-              <TopItems items={report.topItems} />
+    <div
+      aria-busy={reportQuery.isPlaceholderData}
+      className="flex flex-col gap-4 transition-opacity aria-busy:opacity-40 aria-busy:delay-150"
+    >
+      <QueryView query={reportQuery} skeleton={skeleton}>
+        {({ report, period }) =>
+          report.rows.length === 0 ? (
+            <>
+              <EmptyState
+                icon={IoBarChartOutline}
+                title="No sales in this period"
+                description="Choose a longer period, or another location."
+              />
               <CoinSummary report={report} />
-            </div>
-            <SalesTable report={report} today={today} />
-          </>
-        )
-      }
-    </QueryView>
+            </>
+          ) : (
+            <>
+              <SalesSummary totals={report.totals} />
+              <SalesChart period={period} today={today} rows={report.rows} />
+              <div className="grid grid-cols-1 gap-4 lg:grid-cols-[3fr_2fr]">
+                <TopItems items={report.topItems} />
+                <CoinSummary report={report} />
+              </div>
+              <SalesTable report={report} today={today} />
+            </>
+          )
+        }
+      </QueryView>
+    </div>
   )
 }

@@ -1,3 +1,4 @@
+import type { CafeLocation } from '@second-steep/domain/contracts/location'
 import type { SalesRow } from '@second-steep/domain/contracts/staff/report'
 import { formatCents } from '@second-steep/domain/money'
 import dayjs from 'dayjs'
@@ -52,14 +53,23 @@ function listChartPoints({ period, rows }: SalesChartProps) {
   })
 }
 
-export function SalesChart(props: SalesChartProps) {
-  const series = useShell()
-    .locations.map(({ id, name }, index) => ({
+/** `locations` fixes the colour order; `rows` adds the archived locations. */
+function listSeries(locations: CafeLocation[], rows: SalesRow[]) {
+  const namesById = new Map(
+    rows.map((row) => [row.locationId, row.locationName]),
+  )
+  const ids = new Set([...locations.map(({ id }) => id), ...namesById.keys()])
+  return [...ids]
+    .map((id, index) => ({
       id,
-      name,
+      name: namesById.get(id),
       color: `var(--color-${SERIES_TOKENS[index % SERIES_TOKENS.length]})`,
     }))
-    .filter(({ id }) => props.rows.some((row) => row.locationId === id))
+    .filter(({ id }) => namesById.has(id))
+}
+
+export function SalesChart(props: SalesChartProps) {
+  const series = listSeries(useShell().locations, props.rows)
 
   const legend = series.map(({ id, name, color }) => (
     <span

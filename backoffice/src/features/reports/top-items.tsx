@@ -6,7 +6,10 @@ import { Card } from '../../components/card'
 export function TopItems({ items }: { items: Report['topItems'] }) {
   const maxQuantity = Math.max(...items.map(({ quantity }) => quantity))
   return (
-    <Card title="Top items" description="By number made, rewards included">
+    <Card
+      title="Top items"
+      description="Number made, rewards included, and sales"
+    >
       {items.length === 0 && (
         <p className="text-sm">No items were sold in this period.</p>
       )}
