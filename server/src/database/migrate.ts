@@ -12,6 +12,7 @@ import * as giftsAndReferrals from './migrations/004-gifts-and-referrals'
 import * as ordersAndLedger from './migrations/005-orders-and-ledger'
 import * as staffIndexes from './migrations/006-staff-indexes'
 import * as lastUse from './migrations/007-last-use'
+import * as reportAndSearchIndexes from './migrations/008-report-and-search-indexes'
 import * as staffRequestsAndArchivedLocations from './migrations/009-staff-requests-and-archived-locations'
 
 // Imported statically, because the bundled server has no directory to list.
@@ -23,6 +24,9 @@ const MIGRATIONS = {
   '005-orders-and-ledger': ordersAndLedger,
   '006-staff-indexes': staffIndexes,
   '007-last-use': lastUse,
+  '008-report-and-search-indexes': reportAndSearchIndexes,
+  '009-staff-requests-and-archived-locations':
+    staffRequestsAndArchivedLocations,
 }
 
 const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501'

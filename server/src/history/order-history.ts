@@ -11,8 +11,8 @@ import {
   listUsualItems,
   RECENT_ORDER_COUNT,
 } from '@second-steep/domain/usuals'
-import { sql } from 'kysely'
 
+import { containsWord } from '../database/contains-word'
 import type { Database } from '../database/database'
 import { selectPage } from '../database/paging'
 import { selectOrders, toOrder } from '../orders/order-queries'
@@ -33,7 +33,7 @@ export async function listOrderHistory(
     )
   }
   for (const word of foldText(search).match(/\S+/g) ?? []) {
-    query = query.where(sql<boolean>`strpos(orders.search_text, ${word}) > 0`)
+    query = query.where(containsWord('orders.searchText', word))
   }
 
   const page = await selectPage(query, 'orders', cursor)

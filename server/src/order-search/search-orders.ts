@@ -10,6 +10,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely'
 
 import { parseMemberIdentifier } from '../accounts/member-identifier'
 import type { ServerContext } from '../context'
+import { containsWord } from '../database/contains-word'
 import type { Database, Tables } from '../database/database'
 import { isInDayRange } from '../database/day-range'
 import { selectPage } from '../database/paging'
@@ -39,15 +40,7 @@ async function buildTextFilter(
   }
 
   const words = foldedText.split(/\s+/)
-  return eb.and(
-    words.map((word) =>
-      eb('users.searchName', 'like', toContainsPattern(word)),
-    ),
-  )
-}
-
-function toContainsPattern(word: string): string {
-  return `%${word.replace(/[\\%_]/g, '\\$&')}%`
+  return eb.and(words.map((word) => containsWord('users.searchName', word)))
 }
 
 export async function summarizeRefunds(

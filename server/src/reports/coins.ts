@@ -5,8 +5,10 @@ import { sql } from 'kysely'
 import type { Database } from '../database/database'
 import { type DayRange, isInDayRange } from '../database/day-range'
 
+type ReasonGroup = 'issued' | 'redeemed'
+
 // Gifts move existing coins, and a deleted account forfeits its own.
-const REASON_GROUPS: Record<LedgerReason, 'issued' | 'redeemed' | null> = {
+const REASON_GROUPS: Record<LedgerReason, ReasonGroup | null> = {
   orderEarned: 'issued',
   counterPurchase: 'issued',
   referralBonus: 'issued',
@@ -20,17 +22,19 @@ const REASON_GROUPS: Record<LedgerReason, 'issued' | 'redeemed' | null> = {
   accountDeleted: null,
 }
 
-/** A negative balance cannot be spent, so it does not reduce the liability. */
-async function countOutstandingCoins(database: Database): Promise<number> {
-  const { coins } = await database
-    .selectNoFrom(
-      sql<string>`
-        (select coalesce(sum(coin_balance), 0) from users where coin_balance > 0)
-        + (select coalesce(sum(amount), 0) from gifts where status = 'held')
-      `.as('coins'),
-    )
-    .executeTakeFirstOrThrow()
-  return Number(coins)
+// A negative balance cannot be spent, so it does not reduce the liability.
+const OUTSTANDING_COINS = sql<string>`
+  (select coalesce(sum(coin_balance), 0) from users where coin_balance > 0)
+  + (select coalesce(sum(amount), 0) from gifts where status = 'held')`
+
+function selectDeltaSum(group: ReasonGroup, range: DayRange) {
+  const reasons = Object.entries(REASON_GROUPS)
+    .filter(([, reasonGroup]) => reasonGroup === group)
+    .map(([reason]) => reason)
+  return sql<string>`(
+    select coalesce(sum(delta), 0) from ledger_entries
+    where reason = any(${reasons}) and ${isInDayRange('createdAt', range)}
+  )`
 }
 
 export async function summarizeCoins(
@@ -38,19 +42,15 @@ export async function summarizeCoins(
   range: DayRange,
 ): Promise<Report['coins']> {
   const sums = await database
-    .selectFrom('ledgerEntries')
-    .select((eb) => ['reason', eb.fn.sum('delta').as('delta')])
-    .where(isInDayRange('createdAt', range))
-    .groupBy('reason')
-    .execute()
-  const sumGroup = (group: 'issued' | 'redeemed') =>
-    sums
-      .filter(({ reason }) => REASON_GROUPS[reason] === group)
-      .reduce((sum, { delta }) => sum + Number(delta), 0)
-
+    .selectNoFrom([
+      selectDeltaSum('issued', range).as('issued'),
+      selectDeltaSum('redeemed', range).as('redeemed'),
+      OUTSTANDING_COINS.as('outstanding'),
+    ])
+    .executeTakeFirstOrThrow()
   return {
-    issued: sumGroup('issued'),
-    redeemed: -sumGroup('redeemed'),
-    outstanding: await countOutstandingCoins(database),
+    issued: Number(sums.issued),
+    redeemed: -Number(sums.redeemed),
+    outstanding: Number(sums.outstanding),
   }
 }

@@ -18,19 +18,19 @@ export async function summarizeItems(
   scope: ReportScope,
 ): Promise<Pick<Report, 'topItems' | 'rewards'>> {
   const { rows } = await sql<ItemSales>`
-    with item_sales as (
-      select "itemId" as item_id,
+    with paid_lines as (
+      select * from completed_order_lines
+      union all
+      select * from order_lines where status in ('paid', 'preparing', 'ready')
+    ), item_sales as (
+      select item_id,
         sum(qty)::int as quantity,
-        sum(qty * "unitCents")::float8 as sales_cents,
-        sum("isReward"::int)::int as reward_count,
-        sum("isReward"::int * "menuPriceCents")::float8 as reward_value_cents
-      from orders, jsonb_to_recordset(lines) as line (
-        "itemId" uuid, qty int, "unitCents" int,
-        "menuPriceCents" int, "isReward" boolean
-      )
-      where status not in ('pendingPayment', 'cancelled')
-        and not exists (select from refunds where order_id = orders.id)
-        and ${isInDayRange('orders.createdAt', scope)} and ${isAtLocation(scope)}
+        sum(qty * unit_cents)::float8 as sales_cents,
+        sum(is_reward::int)::int as reward_count,
+        sum(is_reward::int * menu_price_cents)::float8 as reward_value_cents
+      from paid_lines
+      where not exists (select from refunds where order_id = paid_lines.order_id)
+        and ${isInDayRange('createdAt', scope)} and ${isAtLocation(scope)}
       group by item_id
     )
     select item_id, name, quantity, sales_cents,

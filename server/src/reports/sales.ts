@@ -12,7 +12,7 @@ export interface ReportScope extends DayRange {
 }
 
 export function isAtLocation({ locationId }: ReportScope) {
-  return locationId ? sql`orders.location_id = ${locationId}` : sql`true`
+  return locationId ? sql`location_id = ${locationId}` : sql`true`
 }
 
 /**
