@@ -40,6 +40,8 @@ test('menu for a barista', async ({ openBackOffice }) => {
   await captureBackOffice(page, 'menu-barista')
   await page.getByLabel('Search items').fill('croissant')
   await captureBackOffice(page, 'menu-no-match')
+  await page.getByLabel('Search items').fill('caramel')
+  await captureBackOffice(page, 'menu-search')
 })
 
 test('menu forms', async ({ cafe, openBackOffice }) => {
@@ -81,6 +83,18 @@ test('locations', async ({ cafe, openBackOffice }) => {
   await captureBackOffice(page, 'locations')
   await getButton(page, 'Edit Canal Yard').click()
   await captureBackOffice(page, 'locations-form')
+
+  await getButton(page, 'Archive').click()
+  await captureBackOffice(page, 'locations-archive')
+  await getButton(page, 'Archive').click()
+  await expect(getButton(page, 'Restore Canal Yard')).toBeVisible()
+  await captureBackOffice(page, 'locations-archived')
+
+  await getButton(page, 'Edit Alder Street').click()
+  await getButton(page, 'Archive').click()
+  await getButton(page, 'Archive').click()
+  await expect(page.getByRole('alert')).toBeVisible()
+  await captureBackOffice(page, 'locations-archive-refused')
 })
 
 const EMPTY_RESPONSES = {

@@ -1,12 +1,13 @@
 import type { StaffLocation } from '@second-steep/domain/contracts/staff/catalog'
-import type { LocationInput } from '@second-steep/domain/contracts/staff/location-input'
 import { useQuery } from '@tanstack/react-query'
 
+import { showErrorToast } from '../lib/error-toast'
 import { useCatalogMutation } from './catalog-mutation'
 import { api, fetchJson } from './client'
 import { CATALOG_KEY } from './query-client'
 
-const OPENING_STATE_REFETCH_MS = 60_000
+// `isOpen` changes with the clock, which sends no live message.
+export const OPENING_STATE_REFETCH_MS = 60_000
 
 export function useStaffLocationsQuery() {
   return useQuery({
@@ -16,11 +17,11 @@ export function useStaffLocationsQuery() {
   })
 }
 
-export function useSaveLocation(id: string | undefined) {
+export function useSetAccepting(locationId: string) {
+  const path = `/staff/locations/${locationId}`
   return useCatalogMutation({
-    mutationFn: (location: LocationInput) =>
-      id
-        ? api.patch(`/staff/locations/${id}`, location)
-        : api.post('/staff/locations', location),
+    mutationFn: (accepting: boolean) => api.patch(path, { accepting }),
+    scope: { id: path },
+    onError: showErrorToast,
   })
 }

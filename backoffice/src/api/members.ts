@@ -7,6 +7,7 @@ import type {
 import { useMutation, useQuery } from '@tanstack/react-query'
 
 import { api, fetchJson } from './client'
+import { useIdempotencyHeaders } from './idempotency'
 import { ORDERS_KEY, queryClient } from './query-client'
 
 // A member's open orders and balance change with every order event.
@@ -41,9 +42,12 @@ export function useCreditPurchase(memberId: string) {
 }
 
 export function useAdjustCoins(memberId: string) {
+  const headers = useIdempotencyHeaders()
   return useMutation({
     mutationFn: (adjustment: Adjustment) =>
-      api.post(`/staff/members/${memberId}/adjustments`, adjustment),
+      api.post(`/staff/members/${memberId}/adjustments`, adjustment, {
+        headers,
+      }),
     onSettled: invalidateMembers,
   })
 }

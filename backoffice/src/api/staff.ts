@@ -9,6 +9,7 @@ import type { AuditEntry } from '@second-steep/domain/contracts/staff/audit-log'
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
 
 import { api, fetchJson } from './client'
+import { useIdempotencyHeaders } from './idempotency'
 import { queryClient } from './query-client'
 
 const ACCOUNTS_KEY = ['staffAccounts']
@@ -25,10 +26,13 @@ export function useStaffAccountsQuery() {
 }
 
 export function useAddStaffAccount() {
+  const headers = useIdempotencyHeaders()
   return useMutation({
     mutationFn: (account: NewStaffAccount) =>
-      api.post('/staff/accounts', account),
+      api.post('/staff/accounts', account, { headers }),
     onSuccess: invalidateAccounts,
+    // The account can exist although its response was lost.
+    onError: () => void invalidateAccounts(),
   })
 }
 

@@ -1,6 +1,6 @@
 import * as RadixDialog from '@radix-ui/react-dialog'
 import { cx } from 'class-variance-authority'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useRef, useState } from 'react'
 import { IoClose } from 'react-icons/io5'
 
 import { IconButton } from './button'
@@ -13,6 +13,8 @@ export interface DialogProps {
   size?: keyof typeof MAX_WIDTHS
   /** Stays visible while the body scrolls. */
   footer?: ReactNode
+  /** When false, opening focuses the dialog and not its first control. */
+  shouldFocusControl?: boolean
   onClose: () => void
   children?: ReactNode
 }
@@ -23,21 +25,30 @@ export function Dialog({
   description,
   size = 'md',
   footer,
+  shouldFocusControl = true,
   onClose,
   children,
 }: DialogProps) {
   // Radix restores focus only to its own Trigger, which is not used here.
   const [opener] = useState(() => document.activeElement)
   const restoreFocus = () => opener instanceof HTMLElement && opener.focus()
+  const contentRef = useRef<HTMLDivElement>(null)
+
+  function focusContent(event: Event) {
+    event.preventDefault()
+    contentRef.current?.focus()
+  }
 
   return (
     <RadixDialog.Root open onOpenChange={onClose}>
       <RadixDialog.Portal>
         <RadixDialog.Overlay className="fixed inset-0 z-40 flex items-center justify-center bg-scrim p-4">
           <RadixDialog.Content
+            ref={contentRef}
+            onOpenAutoFocus={shouldFocusControl ? undefined : focusContent}
             onCloseAutoFocus={restoreFocus}
             className={cx(
-              'relative flex max-h-full w-full flex-col rounded-feature bg-card focus-visible:outline-none',
+              'relative flex max-h-full w-full flex-col rounded-feature border border-line bg-card focus-visible:outline-none',
               MAX_WIDTHS[size],
             )}
           >

@@ -4,7 +4,18 @@ const LIST_ROW_COUNT = 6
 
 /** A card-shaped placeholder; `className` sets its size. */
 export function Skeleton({ className }: { className: string }) {
-  return <div className={cx('animate-pulse rounded-card bg-card', className)} />
+  return (
+    <div
+      className={cx(
+        'flex flex-col gap-3 rounded-card bg-card p-5 *:animate-pulse *:bg-fill',
+        className,
+      )}
+    >
+      <div className="h-5 w-2/5 max-w-56 rounded-full" />
+      <div className="h-3.5 w-1/4 max-w-36 rounded-full" />
+      <div className="mt-1 flex-1 rounded-input" />
+    </div>
+  )
 }
 
 export function ListSkeleton() {

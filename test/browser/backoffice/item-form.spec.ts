@@ -101,6 +101,16 @@ test('a stale form is refused, then saved with both edits', async ({
   })
 })
 
+test('a key pressed as the form opens leaves the name as it is', async ({
+  openBackOffice,
+}) => {
+  const form = await openLatteForm(openBackOffice)
+  await form.waitFor()
+  await form.page().keyboard.type('5')
+
+  await expect(getField(form, 'Name')).toHaveValue('Latte')
+})
+
 test('closing an edited form asks first', async ({ openBackOffice }) => {
   const form = await openLatteForm(openBackOffice)
   await fillFields(form, { Name: 'Flat White' })

@@ -20,11 +20,7 @@ export function AdjustCoinsDialog({
   const adjustCoins = useAdjustCoins(member.id)
   const form = useForm({
     resolver: zodResolver(adjustmentFormSchema),
-    defaultValues: {
-      delta: '',
-      reason: '',
-      expectedBalance: member.coinBalance,
-    },
+    defaultValues: { delta: '', reason: '' },
   })
   const { errors } = form.formState
 

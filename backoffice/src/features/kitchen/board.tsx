@@ -83,7 +83,7 @@ export function BoardSkeleton() {
     <div className="grid gap-3 sm:grid-cols-2 lg:grid-cols-3 xl:gap-4">
       {COLUMNS.map(({ title }) => (
         <div key={title} className="flex flex-col gap-3">
-          <Skeleton className="h-7 w-28" />
+          <p className="px-1 text-lg font-semibold">{title}</p>
           <Skeleton className="h-64" />
           <Skeleton className="h-48" />
         </div>

@@ -1,16 +1,16 @@
 import type { CafeLocation } from '@second-steep/domain/contracts/location'
 
-import { useSetAccepting } from '../../api/cafe'
+import { useSetAccepting } from '../../api/locations'
 import { useBoardQuery } from '../../api/orders'
 import { Button } from '../../components/button'
 import { Notice } from '../../components/notice'
 import { Page } from '../../components/page'
 import { QueryView } from '../../components/query-view'
-import { Switch } from '../../components/switch'
 import { LocationPicker } from '../../shell/location-picker'
 import { NoLocation } from '../../shell/no-location'
 import { useShell } from '../../shell/shell-context'
 import { SoundButton } from '../../shell/sound-button'
+import { AcceptingSwitch } from '../locations/accepting-switch'
 import { Board, BoardSkeleton } from './board'
 
 export function KitchenPage() {
@@ -35,12 +35,7 @@ function LocationKitchen({ location }: { location: CafeLocation }) {
         <>
           <SoundButton />
           <div className="flex rounded-full bg-card pl-4 pr-2">
-            <Switch
-              label="Taking orders"
-              checked={location.accepting}
-              disabled={setAccepting.isPending}
-              onChange={setAccepting.mutate}
-            />
+            <AcceptingSwitch key={location.id} location={location} />
           </div>
           <LocationPicker />
         </>

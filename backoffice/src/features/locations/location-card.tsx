@@ -4,13 +4,12 @@ import { formatTaxPercentage } from '@second-steep/domain/tax-rate'
 import { cx } from 'class-variance-authority'
 import { IoCreateOutline } from 'react-icons/io5'
 
-import { useSetAccepting } from '../../api/cafe'
 import { Badge } from '../../components/badge'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
-import { Switch } from '../../components/switch'
 import { MODE_NAMES } from '../../lib/labels'
 import { useShell } from '../../shell/shell-context'
+import { AcceptingSwitch } from './accepting-switch'
 import {
   formatClockTime,
   formatDayRanges,
@@ -26,7 +25,6 @@ function describeOpeningState({ isOpen, nextChange }: CafeLocation): string {
 }
 
 function StatusRow({ location }: { location: CafeLocation }) {
-  const setAccepting = useSetAccepting(location.id)
   return (
     <div className="flex flex-wrap items-center justify-between gap-x-3 border-y border-line py-1.5">
       {location.accepting ? (
@@ -36,11 +34,7 @@ function StatusRow({ location }: { location: CafeLocation }) {
       ) : (
         <Badge tone="danger">Ordering is paused</Badge>
       )}
-      <Switch
-        label="Taking orders"
-        checked={location.accepting}
-        onChange={setAccepting.mutate}
-      />
+      <AcceptingSwitch location={location} />
     </div>
   )
 }

@@ -1,20 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { StaffLocation } from '@second-steep/domain/contracts/staff/catalog'
 import { calculateTaxCents, formatCents } from '@second-steep/domain/money'
 import { parseTaxPercentage } from '@second-steep/domain/tax-rate'
-import { useForm, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 
-import { useSaveLocation } from '../../api/locations'
 import { ChoiceList } from '../../components/choice-list'
 import { SelectField, TextField } from '../../components/fields'
-import { FormDialog } from '../../components/form-dialog'
-import { StaleFormNotice } from '../../components/stale-form-notice'
 import { MODE_NAMES } from '../../lib/labels'
 import { useShell } from '../../shell/shell-context'
+import { RecordDialog } from '../records/record-dialog'
 import { HoursEditor } from './hours-editor'
 import {
   createLocationFormSchema,
   getLocationFormValues,
+  type LocationForm,
 } from './location-form'
 
 const TIME_ZONES = Intl.supportedValuesOf('timeZone')
@@ -34,32 +32,36 @@ interface LocationDialogProps {
 }
 
 export function LocationDialog({ location, onClose }: LocationDialogProps) {
+  const { cafe } = useShell()
+  return (
+    <RecordDialog
+      collection="locations"
+      record={location}
+      schema={createLocationFormSchema(cafe)}
+      latestValues={getLocationFormValues(location, cafe)}
+      onClose={onClose}
+    >
+      {(form) => <LocationFields form={form} location={location} />}
+    </RecordDialog>
+  )
+}
+
+function LocationFields({
+  form,
+  location,
+}: Omit<LocationDialogProps, 'onClose'> & { form: LocationForm }) {
   const { cafe, locations } = useShell()
-  const latestValues = getLocationFormValues(location, cafe)
-  const form = useForm({
-    resolver: zodResolver(createLocationFormSchema(cafe)),
-    defaultValues: latestValues,
-  })
   const {
     control,
     register,
     formState: { errors },
   } = form
   const taxExample = describeTaxExample(useWatch({ control, name: 'taxRate' }))
-  const save = useSaveLocation(location?.id)
   // The browser's list omits aliases, which a saved location may use.
-  const timeZones = [...new Set([...TIME_ZONES, latestValues.timeZone])]
+  const timeZones = [...new Set([...TIME_ZONES, (location ?? cafe).timeZone])]
 
   return (
-    <FormDialog
-      form={form}
-      size="lg"
-      title={location ? `Edit ${location.name}` : 'Add a location'}
-      submitLabel="Save location"
-      onSubmit={save.mutateAsync}
-      onClose={onClose}
-    >
-      <StaleFormNotice form={form} latestValues={latestValues} />
+    <>
       <div className="grid gap-4 sm:grid-cols-3">
         <TextField
           label="Name"
@@ -117,6 +119,6 @@ export function LocationDialog({ location, onClose }: LocationDialogProps) {
         )}
       </div>
       <HoursEditor form={form} />
-    </FormDialog>
+    </>
   )
 }

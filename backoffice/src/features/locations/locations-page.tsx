@@ -1,3 +1,4 @@
+import { omitArchived } from '@second-steep/domain/location-menu'
 import { IoAdd, IoStorefrontOutline } from 'react-icons/io5'
 
 import { useStaffLocationsQuery } from '../../api/locations'
@@ -7,6 +8,7 @@ import { Page } from '../../components/page'
 import { QueryView } from '../../components/query-view'
 import { Skeleton } from '../../components/skeleton'
 import { useRecordEditor } from '../../lib/use-record-editor'
+import { ArchivedRecords } from '../records/archived-records'
 import { LocationCard } from './location-card'
 import { LocationDialog } from './location-dialog'
 
@@ -44,15 +46,28 @@ export function LocationsPage() {
         }
       >
         {(locations) => (
-          <div className={GRID_CLASSES}>
-            {locations.map((location) => (
-              <LocationCard
-                key={location.id}
-                location={location}
-                onEdit={() => editor.openRecord(location.id)}
-              />
-            ))}
-          </div>
+          <>
+            <div className={GRID_CLASSES}>
+              {omitArchived(locations).map((location) => (
+                <LocationCard
+                  key={location.id}
+                  location={location}
+                  onEdit={() => editor.openRecord(location.id)}
+                />
+              ))}
+            </div>
+            <ArchivedRecords
+              title="Archived"
+              collection="locations"
+              records={locations
+                .filter(({ isArchived }) => isArchived)
+                .map(({ id, name, address }) => ({
+                  id,
+                  name,
+                  detail: address,
+                }))}
+            />
+          </>
         )}
       </QueryView>
       {editor.isOpen && (

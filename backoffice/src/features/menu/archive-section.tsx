@@ -1,32 +1,16 @@
 import { formatCents } from '@second-steep/domain/money'
-import type { ReactNode } from 'react'
-import { IoArchiveOutline, IoArrowUndoOutline } from 'react-icons/io5'
+import { IoArchiveOutline } from 'react-icons/io5'
 
-import { type MenuCollection, useRestoreRecord } from '../../api/menu'
-import { Button } from '../../components/button'
-import { Card } from '../../components/card'
 import { EmptyState } from '../../components/empty-state'
 import { formatCount } from '../../lib/labels'
+import { ArchivedRecords } from '../records/archived-records'
 import { listCategoryItems } from './category-items'
 import { ItemPicture } from './item-picture'
 import type { SectionProps } from './section-props'
 
-interface ArchivedRecord {
-  id: string
-  name: string
-  detail: string
-  picture?: ReactNode
-}
-
-interface ArchivedList {
-  title: string
-  collection: MenuCollection
-  records: ArchivedRecord[]
-}
-
 const isArchived = (record: { isArchived: boolean }) => record.isArchived
 
-function listArchivedRecords(menu: SectionProps['menu']): ArchivedList[] {
+export function ArchiveSection({ menu }: SectionProps) {
   const categories = menu.categories.filter(isArchived).map((category) => ({
     ...category,
     detail: formatCount(listCategoryItems(menu, category.id).length, 'item'),
@@ -42,46 +26,8 @@ function listArchivedRecords(menu: SectionProps['menu']): ArchivedList[] {
     ...group,
     detail: group.options.map(({ name }) => name).join(', '),
   }))
-  return [
-    { title: 'Items', collection: 'items', records: items },
-    { title: 'Option groups', collection: 'modifier-groups', records: groups },
-    { title: 'Categories', collection: 'categories', records: categories },
-  ]
-}
 
-function ArchivedRow({
-  collection,
-  record,
-}: {
-  collection: MenuCollection
-  record: ArchivedRecord
-}) {
-  const restore = useRestoreRecord(collection, record.id)
-  return (
-    <li className="flex items-center gap-4 py-2.5">
-      {record.picture}
-      <div className="min-w-0 flex-1 break-words">
-        <p className="font-semibold">{record.name}</p>
-        <p className="text-sm text-muted">{record.detail}</p>
-      </div>
-      <Button
-        variant="secondary"
-        icon={IoArrowUndoOutline}
-        aria-label={`Restore ${record.name}`}
-        isLoading={restore.isPending}
-        onClick={() => restore.mutate()}
-      >
-        Restore
-      </Button>
-    </li>
-  )
-}
-
-export function ArchiveSection({ menu }: SectionProps) {
-  const lists = listArchivedRecords(menu).filter(
-    ({ records }) => records.length > 0,
-  )
-  if (lists.length === 0) {
+  if (items.length + groups.length + categories.length === 0) {
     return (
       <EmptyState
         icon={IoArchiveOutline}
@@ -90,17 +36,19 @@ export function ArchiveSection({ menu }: SectionProps) {
       />
     )
   }
-  return lists.map(({ title, collection, records }) => (
-    <Card key={collection} title={title}>
-      <ul className="-my-2.5 divide-y divide-line">
-        {records.map((record) => (
-          <ArchivedRow
-            key={record.id}
-            collection={collection}
-            record={record}
-          />
-        ))}
-      </ul>
-    </Card>
-  ))
+  return (
+    <>
+      <ArchivedRecords title="Items" collection="items" records={items} />
+      <ArchivedRecords
+        title="Option groups"
+        collection="modifier-groups"
+        records={groups}
+      />
+      <ArchivedRecords
+        title="Categories"
+        collection="categories"
+        records={categories}
+      />
+    </>
+  )
 }

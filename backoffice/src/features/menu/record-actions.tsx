@@ -1,6 +1,6 @@
 import { IoArrowDown, IoArrowUp, IoCreateOutline } from 'react-icons/io5'
 
-import { type MenuCollection, useReorderRecords } from '../../api/menu'
+import { type MenuCollection, useReorderRecords } from '../../api/records'
 import { IconButton } from '../../components/button'
 import { useShell } from '../../shell/shell-context'
 

@@ -1,20 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type {
   StaffItem,
   StaffMenu,
 } from '@second-steep/domain/contracts/staff/catalog'
 import { omitArchived } from '@second-steep/domain/location-menu'
-import { useForm } from 'react-hook-form'
 
-import { useSaveItem } from '../../../api/menu'
 import { TextAreaField, TextField } from '../../../components/fields'
-import { FormDialog } from '../../../components/form-dialog'
-import { StaleFormNotice } from '../../../components/stale-form-notice'
 import { useShell } from '../../../shell/shell-context'
-import { ArchiveButton } from '../archive-button'
+import { RecordDialog } from '../../records/record-dialog'
 import { CategoryField } from './category-field'
 import { ItemChoices } from './item-choices'
-import { getItemFormValues, itemFormSchema } from './item-form'
+import {
+  buildItemBody,
+  getItemFormValues,
+  type ItemForm,
+  itemFormSchema,
+} from './item-form'
 import { PhotoField } from './photo-field'
 
 interface ItemDialogProps {
@@ -24,33 +24,29 @@ interface ItemDialogProps {
 }
 
 export function ItemDialog({ menu, item, onClose }: ItemDialogProps) {
-  const latestValues = getItemFormValues(item, useShell().locations)
-  const form = useForm({
-    resolver: zodResolver(itemFormSchema),
-    defaultValues: latestValues,
-  })
-  const { errors } = form.formState
-  const save = useSaveItem(item?.id)
-
+  const { locations } = useShell()
   return (
-    <FormDialog
-      form={form}
-      size="lg"
-      title={item ? `Edit ${item.name}` : 'Add an item'}
-      submitLabel="Save item"
-      secondaryAction={
-        item && (
-          <ArchiveButton
-            collection="items"
-            record={item}
-            onArchived={onClose}
-          />
-        )
-      }
-      onSubmit={save.mutateAsync}
+    <RecordDialog
+      collection="items"
+      record={item}
+      schema={itemFormSchema}
+      latestValues={getItemFormValues(item, locations)}
+      buildBody={buildItemBody}
       onClose={onClose}
     >
-      <StaleFormNotice form={form} latestValues={latestValues} />
+      {(form) => <ItemFields form={form} menu={menu} item={item} />}
+    </RecordDialog>
+  )
+}
+
+function ItemFields({
+  form,
+  menu,
+  item,
+}: Omit<ItemDialogProps, 'onClose'> & { form: ItemForm }) {
+  const { errors } = form.formState
+  return (
+    <>
       <div className="grid gap-x-6 gap-y-4 sm:grid-cols-[1fr_14rem]">
         <div className="grid grid-cols-2 content-start gap-4">
           <TextField
@@ -82,6 +78,6 @@ export function ItemDialog({ menu, item, onClose }: ItemDialogProps) {
         <PhotoField form={form} savedUrl={item?.thumbnailUrl} />
       </div>
       <ItemChoices form={form} groups={menu.modifierGroups} item={item} />
-    </FormDialog>
+    </>
   )
 }

@@ -1,10 +1,14 @@
 import type { CafeLocation } from '@second-steep/domain/contracts/location'
 import type { StaffItem } from '@second-steep/domain/contracts/staff/catalog'
 import { versionSchema } from '@second-steep/domain/contracts/staff/catalog-fields'
-import { itemInputSchema } from '@second-steep/domain/contracts/staff/menu-input'
+import {
+  itemInputSchema,
+  type ItemUpdate,
+} from '@second-steep/domain/contracts/staff/menu-input'
 import type { UseFormReturn } from 'react-hook-form'
 import * as z from 'zod'
 
+import { uploadPhoto } from '../../../api/menu'
 import { formatPriceText, priceTextSchema } from '../price-text'
 
 export const itemFormSchema = itemInputSchema.extend({
@@ -44,4 +48,12 @@ export function getItemFormValues(
     pictureId: null,
     photo: null,
   }
+}
+
+/** Uploads `photo`, if one was chosen, and refers to it by `pictureId`. */
+export async function buildItemBody({
+  photo,
+  ...item
+}: z.output<typeof itemFormSchema>): Promise<ItemUpdate> {
+  return photo ? { ...item, pictureId: await uploadPhoto(photo) } : item
 }

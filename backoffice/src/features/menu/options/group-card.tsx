@@ -27,7 +27,7 @@ export function GroupCard({
   return (
     <Card
       title={group.name}
-      description={`${rule} · ${formatCount(itemCount, 'item')}`}
+      description={`On ${formatCount(itemCount, 'item')} · ${rule}`}
       actions={actions}
     >
       <ul className="-mb-2 divide-y divide-line border-t border-line">

@@ -1,21 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { StaffModifierGroup } from '@second-steep/domain/contracts/staff/catalog'
-import { useFieldArray, useForm, useWatch } from 'react-hook-form'
+import { useFieldArray, useWatch } from 'react-hook-form'
 import { IoAdd } from 'react-icons/io5'
 
-import { useSaveModifierGroup } from '../../../api/menu'
 import { Button } from '../../../components/button'
 import {
   FieldMessage,
   SelectField,
   TextField,
 } from '../../../components/fields'
-import { FormDialog } from '../../../components/form-dialog'
-import { StaleFormNotice } from '../../../components/stale-form-notice'
-import { ArchiveButton } from '../archive-button'
+import { RecordDialog } from '../../records/record-dialog'
 import {
   BLANK_OPTION,
   getGroupFormValues,
+  type GroupForm,
   groupFormSchema,
   REQUIRED_RULE,
 } from './group-form'
@@ -27,11 +24,20 @@ interface GroupDialogProps {
 }
 
 export function GroupDialog({ group, onClose }: GroupDialogProps) {
-  const latestValues = getGroupFormValues(group)
-  const form = useForm({
-    resolver: zodResolver(groupFormSchema),
-    defaultValues: latestValues,
-  })
+  return (
+    <RecordDialog
+      collection="modifier-groups"
+      record={group}
+      schema={groupFormSchema}
+      latestValues={getGroupFormValues(group)}
+      onClose={onClose}
+    >
+      {(form) => <GroupFields form={form} />}
+    </RecordDialog>
+  )
+}
+
+function GroupFields({ form }: { form: GroupForm }) {
   const {
     control,
     register,
@@ -39,29 +45,11 @@ export function GroupDialog({ group, onClose }: GroupDialogProps) {
   } = form
   const options = useFieldArray({ control, name: 'options', keyName: 'key' })
   const rule = useWatch({ control, name: 'rule' })
-  const save = useSaveModifierGroup(group?.id)
   const largestLimit = Math.max(options.fields.length, Number(rule) || 1)
   const limits = Array.from({ length: largestLimit }, (_, index) => index + 1)
 
   return (
-    <FormDialog
-      form={form}
-      size="lg"
-      title={group ? `Edit ${group.name}` : 'Add an option group'}
-      submitLabel="Save group"
-      secondaryAction={
-        group && (
-          <ArchiveButton
-            collection="modifier-groups"
-            record={group}
-            onArchived={onClose}
-          />
-        )
-      }
-      onSubmit={save.mutateAsync}
-      onClose={onClose}
-    >
-      <StaleFormNotice form={form} latestValues={latestValues} />
+    <>
       <div className="grid grid-cols-2 gap-4">
         <TextField
           label="Group name"
@@ -105,6 +93,6 @@ export function GroupDialog({ group, onClose }: GroupDialogProps) {
         </Button>
         <FieldMessage error={errors.options?.root?.message} />
       </div>
-    </FormDialog>
+    </>
   )
 }

@@ -1,18 +1,13 @@
 import { useState } from 'react'
 import { IoArchiveOutline } from 'react-icons/io5'
 
-import { type MenuCollection, useArchiveRecord } from '../../api/menu'
+import { type Collection, useArchiveRecord } from '../../api/records'
 import { Button } from '../../components/button'
 import { ConfirmDialog } from '../../components/confirm-dialog'
-
-const CONSEQUENCES: Record<MenuCollection, string> = {
-  items: 'It leaves the menu at every location.',
-  categories: 'It leaves the menu at every location, with all its items.',
-  'modifier-groups': 'Its options are no longer offered on any item.',
-}
+import { RECORD_LABELS } from './record-labels'
 
 interface ArchiveButtonProps {
-  collection: MenuCollection
+  collection: Collection
   record: { id: string; name: string }
   onArchived: () => void
 }
@@ -36,7 +31,7 @@ export function ArchiveButton({
       {isConfirming && (
         <ConfirmDialog
           title={`Archive ${record.name}?`}
-          description={`${CONSEQUENCES[collection]} Past orders stay as they are, and you can restore it from Archived.`}
+          description={`${RECORD_LABELS[collection].archiveEffect} Past orders stay as they are, and you can restore it from Archived.`}
           confirmLabel="Archive"
           isDestructive
           onConfirm={() => archive.mutateAsync().then(onArchived)}
