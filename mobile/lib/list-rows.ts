@@ -10,6 +10,7 @@ export const getRowType = (row: ListRow) => typeof row
 
 export function insertMonthTitles<Item extends { createdAt: string }>(
   items: Item[],
+  todayMs: number,
 ): ListRow<Item>[] {
   const rows: ListRow<Item>[] = []
   let previousMonthIndex: number | undefined
@@ -17,7 +18,7 @@ export function insertMonthTitles<Item extends { createdAt: string }>(
     const date = new Date(item.createdAt)
     const monthIndex = date.getFullYear() * 12 + date.getMonth()
     if (monthIndex !== previousMonthIndex)
-      rows.push(formatMonth(item.createdAt))
+      rows.push(formatMonth(item.createdAt, todayMs))
     previousMonthIndex = monthIndex
     rows.push(item)
   }

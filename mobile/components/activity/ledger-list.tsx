@@ -1,6 +1,6 @@
 import type { LedgerEntry } from '@second-steep/domain/contracts/ledger'
 import type { ListRenderItemInfo } from '@shopify/flash-list'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -15,6 +15,7 @@ import {
   type LedgerFilter,
   useLedger,
 } from '@/hooks/rewards/use-ledger'
+import { useTodayMs } from '@/hooks/use-local-time'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 import { insertMonthTitles, type ListRow } from '@/lib/list-rows'
 
@@ -56,7 +57,8 @@ export function LedgerList() {
   const [filter, setFilter] = useState<LedgerFilter>('all')
   const memberQuery = useMember()
   const query = useLedger(filter)
-  const rows = useMemo(() => insertMonthTitles(query.data ?? []), [query.data])
+  const todayMs = useTodayMs()
+  const rows = insertMonthTitles(query.data ?? [], todayMs)
 
   function renderRow({
     item: row,

@@ -6,6 +6,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 
 import type { IconName } from '@/components/ui/icon'
+import { useTodayMs } from '@/hooks/use-local-time'
 import { describeLedgerEntry } from '@/lib/text/describe-ledger-entry'
 
 import { CoinMovementRow } from './coin-movement-row'
@@ -33,6 +34,7 @@ export const LedgerRow = memo(function LedgerRow({
   isLast,
 }: Props) {
   const navigation = useNavigation()
+  const todayMs = useTodayMs()
   const { orderId } = entry
   return (
     <View
@@ -44,7 +46,7 @@ export const LedgerRow = memo(function LedgerRow({
     >
       {!isFirst && <View className="mx-3.5 h-px bg-fill" />}
       <CoinMovementRow
-        {...describeLedgerEntry(entry)}
+        {...describeLedgerEntry(entry, todayMs)}
         icon={KIND_ICONS[entry.kind]}
         delta={entry.delta}
         onPress={

@@ -1,6 +1,5 @@
 import type { Gift } from '@second-steep/domain/contracts/gift'
 import { formatInteger } from '@second-steep/domain/money'
-import { cx } from 'class-variance-authority'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,6 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile'
 import { Panel } from '@/components/ui/panel'
 import { Tag, type TagVariant } from '@/components/ui/tag'
 import { useIsCompact } from '@/hooks/use-is-compact'
+import { useTodayMs } from '@/hooks/use-local-time'
 import {
   describeCounterparty,
   formatGiftExpiry,
@@ -42,32 +42,34 @@ const STATUS_VARIANTS: Record<Gift['status'], TagVariant> = {
 export const GiftRow = memo(function GiftRow({ gift }: { gift: Gift }) {
   const { t } = useTranslation(['gift', 'common'])
   const isCompact = useIsCompact()
+  const todayMs = useTodayMs()
   const { icon, variant, sign, tone } = DIRECTION_STYLES[gift.direction]
+  const amount = (
+    <View className="flex-row items-center gap-1.5">
+      <AppText size="input" weight="bold" tone={tone}>
+        {sign + formatInteger(gift.amount)}
+      </AppText>
+      <CoinGlyph size={18} />
+    </View>
+  )
   return (
     <Panel accessible role="article" className="mt-3 gap-3">
-      <View
-        className={cx(
-          'flex-row items-center gap-x-3 gap-y-1',
-          isCompact && 'flex-wrap',
-        )}
-      >
+      <View className="flex-row items-center gap-3">
         {!isCompact && <IconTile icon={icon} variant={variant} />}
-        <View className="max-w-full shrink grow">
+        <View className="flex-1">
           <AppText size="row" weight="semibold">
             {t(`direction.${gift.direction}`, {
               name: describeCounterparty(gift),
             })}
           </AppText>
-          <AppText size="secondary" tone="muted">
-            {formatDayAndTime(gift.createdAt)}
-          </AppText>
+          <View className="flex-row items-center justify-between gap-2">
+            <AppText size="secondary" tone="muted" className="shrink">
+              {formatDayAndTime(gift.createdAt, todayMs)}
+            </AppText>
+            {isCompact && amount}
+          </View>
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <AppText size="input" weight="bold" tone={tone}>
-            {sign + formatInteger(gift.amount)}
-          </AppText>
-          <CoinGlyph size={18} />
-        </View>
+        {!isCompact && amount}
       </View>
       {gift.message ? (
         <View className="rounded-field bg-fill px-3 py-2.5">

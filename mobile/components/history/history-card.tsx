@@ -12,6 +12,7 @@ import { PillButton } from '@/components/ui/pill-button'
 import { Tappable } from '@/components/ui/tappable'
 import { useOpenOrder } from '@/hooks/order/use-open-order'
 import { useIsCompact } from '@/hooks/use-is-compact'
+import { useTodayMs } from '@/hooks/use-local-time'
 import { summarizeLines } from '@/lib/text/describe-order'
 import { formatDayAndTime } from '@/lib/text/format-time'
 
@@ -25,6 +26,7 @@ export const HistoryCard = memo(function HistoryCard({
 }) {
   const { t } = useTranslation('history')
   const openOrder = useOpenOrder()
+  const todayMs = useTodayMs()
   const pictureCount = useIsCompact() ? 2 : 3
   return (
     <View
@@ -36,7 +38,7 @@ export const HistoryCard = memo(function HistoryCard({
         <View className="flex-row items-center gap-2 bg-accent-tint px-4 py-2.5">
           <View className="flex-1 flex-row flex-wrap gap-x-2">
             <AppText size="secondary" weight="semibold">
-              {formatDayAndTime(order.createdAt)}
+              {formatDayAndTime(order.createdAt, todayMs)}
             </AppText>
             <AppText size="secondary" tone="muted" numberOfLines={1}>
               {order.locationName}

@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native'
 import type { Order } from '@second-steep/domain/contracts/order'
 import type { FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useMemo, useRef } from 'react'
+import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PagedList } from '@/components/ui/paged-list'
 import { SectionHead } from '@/components/ui/section-head'
 import { StaleNotice } from '@/components/ui/stale-notice'
+import { useTodayMs } from '@/hooks/use-local-time'
 import type { PagedQuery } from '@/hooks/use-paged-query'
 import { useScreenInsets } from '@/hooks/use-screen-insets'
 import { insertMonthTitles, type ListRow } from '@/lib/list-rows'
@@ -30,7 +31,8 @@ export function HistoryList({ query, emptyState }: Props) {
   const { t } = useTranslation('history')
   const listRef = useRef<FlashListRef<ListRow<Order>>>(null)
   const insets = useScreenInsets()
-  const rows = useMemo(() => insertMonthTitles(query.data ?? []), [query.data])
+  const todayMs = useTodayMs()
+  const rows = insertMonthTitles(query.data ?? [], todayMs)
   useScrollToTop(listRef)
 
   return (

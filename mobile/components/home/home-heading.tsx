@@ -1,26 +1,20 @@
-import { focusManager } from '@tanstack/react-query'
-import { useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
 import { useMember } from '@/hooks/member/use-member'
+import { useLocalHour } from '@/hooks/use-local-time'
 import { useIsSignedIn } from '@/stores/session.store'
 
-function getDayPeriod() {
-  const hour = new Date().getHours()
+function getDayPeriod(hour: number) {
   if (hour >= 4 && hour < 12) return 'morning'
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening'
 }
 
-// Home stays mounted for days, so the period is read again on each foreground.
-const subscribeToAppFocus = (listener: () => void) =>
-  focusManager.subscribe(listener)
-
 function Greeting() {
   const { t } = useTranslation('home')
-  const dayPeriod = useSyncExternalStore(subscribeToAppFocus, getDayPeriod)
+  const dayPeriod = getDayPeriod(useLocalHour())
   const firstName = useMember().data?.name?.split(/\s+/)[0]
   const greeting = t(`greeting.${dayPeriod}`)
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
+import { useTodayMs } from '@/hooks/use-local-time'
 import {
   formatClockTime,
   formatDay,
@@ -25,7 +26,8 @@ function listSteps(order: Order) {
 
 export function ReceiptTimeline({ order }: { order: Order }) {
   const { t } = useTranslation('history')
-  const orderDay = formatDay(order.createdAt)
+  const todayMs = useTodayMs()
+  const orderDay = formatDay(order.createdAt, todayMs)
   return (
     <Panel title={t('receipt.timeline')} className="gap-3">
       <View className="gap-3">
@@ -37,9 +39,9 @@ export function ReceiptTimeline({ order }: { order: Order }) {
               <ValueRow
                 label={t(`receipt.steps.${name}`)}
                 value={
-                  formatDay(time) === orderDay
+                  formatDay(time, todayMs) === orderDay
                     ? formatClockTime(time)
-                    : formatDayAndTime(time)
+                    : formatDayAndTime(time, todayMs)
                 }
               />
             </View>

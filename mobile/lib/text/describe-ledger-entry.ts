@@ -37,11 +37,11 @@ function describeTitle(entry: LedgerEntry): string {
   }
 }
 
-export function describeLedgerEntry(entry: LedgerEntry) {
+export function describeLedgerEntry(entry: LedgerEntry, todayMs: number) {
   return {
     title: describeTitle(entry),
     detail: joinDetails([
-      formatDayAndTime(entry.createdAt),
+      formatDayAndTime(entry.createdAt, todayMs),
       entry.reason !== 'orderEarned' && describeOrderNumber(entry),
     ]),
     note: entry.note ? t('quoted', { text: entry.note }) : undefined,

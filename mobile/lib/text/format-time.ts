@@ -1,8 +1,6 @@
 import dayjs from 'dayjs'
 import { t } from 'i18next'
 
-import { getServerNowMs } from '@/api/server-clock'
-
 type Timestamp = string | number
 
 /** "8:12 AM", with a no-break space. */
@@ -11,25 +9,26 @@ export function formatClockTime(timestamp: Timestamp): string {
 }
 
 /** "Today", "Yesterday", "Mon, Jan 4", or "Dec 29, 2026" in another year. */
-export function formatDay(timestamp: Timestamp): string {
+export function formatDay(timestamp: Timestamp, todayMs: number): string {
   const date = dayjs(timestamp)
-  const now = dayjs(getServerNowMs())
-  if (date.isSame(now, 'day')) return t('day.today')
-  if (date.isSame(now.subtract(1, 'day'), 'day')) return t('day.yesterday')
-  return date.format(date.isSame(now, 'year') ? 'ddd, MMM D' : 'MMM D, YYYY')
+  const today = dayjs(todayMs)
+  if (date.isSame(today, 'day')) return t('day.today')
+  if (date.isSame(today.subtract(1, 'day'), 'day')) return t('day.yesterday')
+  return date.format(date.isSame(today, 'year') ? 'ddd, MMM D' : 'MMM D, YYYY')
 }
 
 /** "Today, 8:12 AM" */
-export function formatDayAndTime(timestamp: Timestamp): string {
-  return `${formatDay(timestamp)}, ${formatClockTime(timestamp)}`
+export function formatDayAndTime(
+  timestamp: Timestamp,
+  todayMs: number,
+): string {
+  return `${formatDay(timestamp, todayMs)}, ${formatClockTime(timestamp)}`
 }
 
 /** "January", or "December 2026" in another year. */
-export function formatMonth(timestamp: Timestamp): string {
+export function formatMonth(timestamp: Timestamp, todayMs: number): string {
   const date = dayjs(timestamp)
-  return date.format(
-    date.isSame(getServerNowMs(), 'year') ? 'MMMM' : 'MMMM YYYY',
-  )
+  return date.format(date.isSame(todayMs, 'year') ? 'MMMM' : 'MMMM YYYY')
 }
 
 /** "Jan 4, 2027, 8:12 AM", for text that is read on a later day. */
