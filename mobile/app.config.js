@@ -15,6 +15,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),

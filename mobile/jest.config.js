@@ -13,6 +13,13 @@ const TRANSPILED_PACKAGES = [
 ]
 
 function createProject(platform) {
+  // Metro's caller, so that tests run the React Compiler's output as a phone does.
+  const caller = {
+    name: 'metro',
+    bundler: 'jest',
+    platform,
+    supportsReactCompiler: true,
+  }
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -23,6 +30,7 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/__tests__/support/empty-stylesheet.ts',
       '^@/(.*)$': '<rootDir>/$1',
     },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
     ],

@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import { type PropsWithChildren, useMemo } from 'react'
+import { type PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { usePalette } from '@/hooks/use-palette'
@@ -14,13 +14,10 @@ export function NavigationRoot({ children }: PropsWithChildren) {
   const { t } = useTranslation()
   const hasRecoveredFromCrash = useHasRecoveredFromCrash()
   const palette = usePalette()
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      colors: { ...DefaultTheme.colors, background: palette.page },
-    }),
-    [palette],
-  )
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: palette.page },
+  }
 
   return (
     <NavigationContainer

@@ -1,4 +1,3 @@
-import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { TabRouteProps } from '@/app/routes'
@@ -35,10 +34,8 @@ function MenuContent(props: CategoryRequestProps) {
 }
 
 export function MenuScreen({ navigation, route }: TabRouteProps<'Menu'>) {
-  const requestCategory = useCallback(
-    (category: string | undefined) => navigation.setParams({ category }),
-    [navigation],
-  )
+  const requestCategory = (category: string | undefined) =>
+    navigation.setParams({ category })
   return (
     <TabScreen title={<LocationChip />} actions={<BalancePill />}>
       <MenuContent

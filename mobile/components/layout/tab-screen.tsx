@@ -15,11 +15,7 @@ interface Props extends PropsWithChildren {
  * The header and frame of a tab. `children` scroll themselves, and end with
  * `useScreenInsets().tabBarClearance` of padding.
  */
-export function TabScreen({
-  title,
-  actions = <HeaderActions />,
-  children,
-}: Props) {
+export function TabScreen({ title, actions, children }: Props) {
   const insets = useScreenInsets()
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
@@ -31,7 +27,7 @@ export function TabScreen({
         ) : (
           title
         )}
-        {actions}
+        {actions ?? <HeaderActions />}
       </View>
       {children}
     </View>

@@ -4,7 +4,7 @@ import {
   filterByDiets,
   listCategories,
 } from '@second-steep/domain/menu-sections'
-import { useCallback, useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 
@@ -33,16 +33,13 @@ export function MenuBrowser({
   const [searchText, setSearchText] = useState<string | null>(null)
   const [diets, setDiets] = useState<Diet[]>([])
   const isFiltered = diets.length > 0
-  const entries = useMemo(
-    () => filterByDiets([...menuIndex.values()], diets),
-    [menuIndex, diets],
-  )
+  const entries = filterByDiets([...menuIndex.values()], diets)
   const { query, results } = useMenuSearch(entries, searchText ?? '')
 
-  const closeSearch = useCallback(() => {
+  function closeSearch() {
     Keyboard.dismiss()
     setSearchText(null)
-  }, [])
+  }
 
   // A requested category overrides a search or filter that would hide it.
   if (requestedCategory) {

@@ -6,7 +6,7 @@ import {
   type SectionRow,
 } from '@second-steep/domain/menu-sections'
 import { FlashList } from '@shopify/flash-list'
-import { memo, useEffect, useMemo, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { SectionHead } from '@/components/ui/section-head'
@@ -32,13 +32,13 @@ export interface CategoryRequestProps {
   onRequestCategory(category: string | undefined): void
 }
 
-export const MenuSections = memo(function MenuSections({
+export function MenuSections({
   entries,
   requestedCategory,
   onRequestCategory,
 }: CategoryRequestProps & { entries: MenuEntry[] }) {
-  const rows = useMemo(() => buildSectionRows(entries), [entries])
-  const categories = useMemo(() => listCategories(entries), [entries])
+  const rows = buildSectionRows(entries)
+  const categories = listCategories(entries)
   const { listRef, currentCategory, handleScroll, jumpToCategory } =
     useCategoryScroll(rows, categories)
   const [isLoaded, setIsLoaded] = useState(false)
@@ -73,4 +73,4 @@ export const MenuSections = memo(function MenuSections({
       />
     </>
   )
-})
+}

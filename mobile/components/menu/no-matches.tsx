@@ -1,6 +1,5 @@
 import type { MenuEntry } from '@second-steep/domain/menu-index'
 import { suggestQueries } from '@second-steep/domain/search-suggestions'
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -31,10 +30,7 @@ export function NoMatches({
   onClose,
 }: Props) {
   const { t } = useTranslation('menu')
-  const suggestions = useMemo(
-    () => suggestQueries(entries, query),
-    [entries, query],
-  )
+  const suggestions = suggestQueries(entries, query)
 
   return (
     <Panel className="items-center gap-2">

@@ -2,7 +2,7 @@ import type { MenuEntry } from '@second-steep/domain/menu-index'
 import { listCategories } from '@second-steep/domain/menu-sections'
 import { searchCategories } from '@second-steep/domain/search'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { memo, useCallback, useEffect, useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -27,7 +27,7 @@ interface Props {
   onRequestCategory(category: string): void
 }
 
-export const SearchMatches = memo(function SearchMatches({
+export function SearchMatches({
   entries,
   results,
   query,
@@ -40,7 +40,7 @@ export const SearchMatches = memo(function SearchMatches({
   const listRef = useRef<FlashListRef<MenuEntry>>(null)
   const listProps = useMenuListProps()
   const addQuery = useRecentSearchesStore((state) => state.addQuery)
-  const saveQuery = useCallback(() => addQuery(query), [addQuery, query])
+  const saveQuery = () => addQuery(query)
   const countLabel = t('search.count', { count: results.length })
   useAnnouncement(countLabel)
 
@@ -98,4 +98,4 @@ export const SearchMatches = memo(function SearchMatches({
       {...listProps}
     />
   )
-})
+}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { countBagItems } from '@second-steep/domain/bag'
-import { memo, useEffect } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated, {
@@ -44,7 +44,7 @@ function CountBadge({ count }: { count: number }) {
   )
 }
 
-export const BagButton = memo(function BagButton() {
+export function BagButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const count = useBagStore((state) => countBagItems(state.lines))
@@ -63,4 +63,4 @@ export const BagButton = memo(function BagButton() {
       )}
     </Tappable>
   )
-})
+}

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { LinearGradient } from 'expo-linear-gradient'
-import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { usePalette } from '@/hooks/use-palette'
@@ -19,20 +18,17 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps) {
   const insets = useScreenInsets()
   const { page: pageColor } = usePalette()
 
-  const selectTab = useCallback(
-    (name: string, index: number) => {
-      const { routes, index: selectedIndex } = navigation.getState()
-      playTapHaptic()
-      // useScrollToTop listens for this event.
-      navigation.emit({
-        type: 'tabPress',
-        target: routes[index]?.key,
-        canPreventDefault: true,
-      })
-      if (index !== selectedIndex) navigation.navigate(name)
-    },
-    [navigation],
-  )
+  function selectTab(name: string, index: number) {
+    const { routes, index: selectedIndex } = navigation.getState()
+    playTapHaptic()
+    // useScrollToTop listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: routes[index]?.key,
+      canPreventDefault: true,
+    })
+    if (index !== selectedIndex) navigation.navigate(name)
+  }
 
   return (
     <View

@@ -1,6 +1,6 @@
 import type { RewardClass } from '@second-steep/domain/menu-attributes'
 import type { RewardChoice } from '@second-steep/domain/reward-choices'
-import { useCallback, useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -58,10 +58,11 @@ export function ChoiceBrowser({
   const [selectedCategory, setSelectedCategory] = useState(
     savedPosition?.category ?? null,
   )
-  const entries = useMemo(() => choices.map(({ entry }) => entry), [choices])
+  const entries = choices.map(({ entry }) => entry)
   const { query, results } = useMenuSearch(entries, searchText)
-  const categories = (useCurrentMenu().menu?.categories ?? []).filter(
-    (category) => entries.some((entry) => entry.category === category),
+  const { menu } = useCurrentMenu()
+  const categories = (menu?.categories ?? []).filter((category) =>
+    entries.some((entry) => entry.category === category),
   )
 
   function listCells(): GridCell[] {
@@ -81,18 +82,15 @@ export function ChoiceBrowser({
     setSelectedCategory(category)
   }
 
-  const handleSelect = useCallback(
-    (choice: RewardChoice, action: ChoiceAction) => {
-      onSavePosition({
-        query,
-        category: selectedCategory,
-        itemId: choice.entry.id,
-      })
-      if (action === 'choose') onChoose(choice)
-      else onCustomise(choice)
-    },
-    [query, selectedCategory, onSavePosition, onChoose, onCustomise],
-  )
+  function handleSelect(choice: RewardChoice, action: ChoiceAction) {
+    onSavePosition({
+      query,
+      category: selectedCategory,
+      itemId: choice.entry.id,
+    })
+    if (action === 'choose') onChoose(choice)
+    else onCustomise(choice)
+  }
 
   const isSavedList =
     savedPosition?.query === query &&

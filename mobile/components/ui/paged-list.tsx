@@ -53,10 +53,10 @@ export function PagedList<Row extends ListRow>({
   query,
   failureTitle,
   paddingBottom,
-  onPull = query.refetch,
+  onPull,
   ...listProps
 }: Props<Row>) {
-  const refreshProps = usePullToRefresh(onPull)
+  const refreshProps = usePullToRefresh(onPull ?? query.refetch)
   return (
     <FlashList
       keyExtractor={getRowKey}

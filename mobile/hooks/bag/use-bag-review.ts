@@ -7,7 +7,6 @@ import { findCheckoutBlocker } from '@second-steep/domain/checkout-blocker'
 import { calculateCoinsEarned } from '@second-steep/domain/coins'
 import { calculateOrderTotals } from '@second-steep/domain/pricing'
 import { calculateCoinsSpent } from '@second-steep/domain/rewards'
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
@@ -22,11 +21,9 @@ function useReviewContext(hasRewardLines: boolean): ReviewContext | null {
   const rewards = useRewards().data
   const coinBalance = useMember().data?.coinBalance
 
-  return useMemo(() => {
-    const canCheckRewards = rewards !== undefined && coinBalance !== undefined
-    if (!menuIndex || (hasRewardLines && !canCheckRewards)) return null
-    return { menuIndex, rewards: rewards ?? [], coinBalance: coinBalance ?? 0 }
-  }, [menuIndex, rewards, coinBalance, hasRewardLines])
+  const canCheckRewards = rewards !== undefined && coinBalance !== undefined
+  if (!menuIndex || (hasRewardLines && !canCheckRewards)) return null
+  return { menuIndex, rewards: rewards ?? [], coinBalance: coinBalance ?? 0 }
 }
 
 /** The bag at today's prices. `totals` have no tip. */
@@ -40,13 +37,9 @@ export function useBagReview() {
   const tier = useMember().data?.tier ?? 'sprout'
   const context = useReviewContext(storedLines.some((line) => line.isReward))
 
-  const lines = useMemo(
-    () =>
-      context
-        ? reviewBagLines(storedLines, context)
-        : storedLines.map(createUncheckedLine),
-    [storedLines, context],
-  )
+  const lines = context
+    ? reviewBagLines(storedLines, context)
+    : storedLines.map(createUncheckedLine)
   const pricedLines = lines.map(({ line }) => line)
   const totals = calculateOrderTotals(pricedLines, location?.taxRate ?? '0', 0)
   const bag = { lines, location, mode, tableNumber }

@@ -6,7 +6,7 @@ import {
   getSelectedOptions,
 } from '@second-steep/domain/options'
 import { calculateUnitCents, priceEntry } from '@second-steep/domain/pricing'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 
 import type { StackRoutes } from '@/app/routes'
 import { useBagStore } from '@/stores/bag.store'
@@ -53,13 +53,9 @@ export function useItemForm(entry: MenuEntry, params: ItemParams) {
   const reward = isReward ? rewardOffer.reward : null
   const qty = isReward ? 1 : chosenQty
   // A removed or sold-out option is deselected, never replaced by another.
-  const optionIds = useMemo(
-    () =>
-      getSelectedOptions(entry, chosenOptionIds)
-        .filter(({ available }) => available)
-        .map(({ id }) => id),
-    [entry, chosenOptionIds],
-  )
+  const optionIds = getSelectedOptions(entry, chosenOptionIds)
+    .filter(({ available }) => available)
+    .map(({ id }) => id)
 
   return {
     optionIds,

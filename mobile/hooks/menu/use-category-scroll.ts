@@ -1,6 +1,6 @@
 import type { SectionRow } from '@second-steep/domain/menu-sections'
 import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
 /** A section becomes current once its head is this close to the top edge. */
@@ -43,24 +43,21 @@ export function useCategoryScroll(rows: SectionRow[], categories: string[]) {
     setSelectedCategory(findCurrentCategory(event.nativeEvent))
   }
 
-  const jumpToCategory = useCallback(
-    async (category: string) => {
-      const index = rows.indexOf(category)
-      if (index === -1) return
-      const jump = { category, isRunning: true }
-      jumpRef.current = jump
-      setSelectedCategory(category)
-      await listRef.current?.scrollToIndex({ index, animated: true })
-      jump.isRunning = false
-      if (jumpRef.current !== jump) return
-      // scrollToIndex ignores the bottom padding, so it stops short near the end.
-      listRef.current?.scrollToOffset({
-        offset: getRowOffset(listRef.current, index),
-        animated: true,
-      })
-    },
-    [rows],
-  )
+  async function jumpToCategory(category: string) {
+    const index = rows.indexOf(category)
+    if (index === -1) return
+    const jump = { category, isRunning: true }
+    jumpRef.current = jump
+    setSelectedCategory(category)
+    await listRef.current?.scrollToIndex({ index, animated: true })
+    jump.isRunning = false
+    if (jumpRef.current !== jump) return
+    // scrollToIndex ignores the bottom padding, so it stops short near the end.
+    listRef.current?.scrollToOffset({
+      offset: getRowOffset(listRef.current, index),
+      animated: true,
+    })
+  }
 
   return {
     listRef,

@@ -4,7 +4,7 @@ import {
   parseSearchTerms,
   searchMenu,
 } from '@second-steep/domain/search'
-import { useEffect, useMemo } from 'react'
+import { useEffect } from 'react'
 import { useDebounce } from 'use-debounce'
 
 const DEBOUNCE_MS = 150
@@ -14,8 +14,8 @@ function isSearchable(text: string): boolean {
 }
 
 /**
- * Searches `entries`, which must be memoized, for the debounced `text`. While
- * `text` is too short to search, `query` is empty and `results` is null.
+ * Searches `entries` for the debounced `text`. While `text` is too short to
+ * search, `query` is empty and `results` is null.
  */
 export function useMenuSearch(entries: readonly MenuEntry[], text: string) {
   const [debouncedText, debounce] = useDebounce(text, DEBOUNCE_MS)
@@ -28,13 +28,7 @@ export function useMenuSearch(entries: readonly MenuEntry[], text: string) {
   const isSearching = isSearchable(text) && isSearchable(debouncedText)
   const query = isSearching ? debouncedText.trim() : ''
 
-  const index = useMemo(
-    () => (isSearching ? buildSearchIndex(entries) : null),
-    [entries, isSearching],
-  )
-  const results = useMemo(
-    () => index && searchMenu(index, query),
-    [index, query],
-  )
+  const index = isSearching ? buildSearchIndex(entries) : null
+  const results = index && searchMenu(index, query)
   return { query, results }
 }

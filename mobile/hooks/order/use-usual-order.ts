@@ -2,7 +2,6 @@ import { calculateSubtotalCents } from '@second-steep/domain/pricing'
 import { planReorder } from '@second-steep/domain/reorder'
 import { useQuery } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
-import { useMemo } from 'react'
 
 import { getMenuQuery } from '@/api/catalog'
 
@@ -12,19 +11,17 @@ import { useUsuals } from './use-member-orders'
 export function useUsualOrder() {
   const order = useUsuals().data?.order
   const menu = useQuery(getMenuQuery(order?.locationId ?? null)).data
+  if (!order || !menu) return null
 
-  return useMemo(() => {
-    if (!order || !menu) return null
-    const plan = planReorder({
-      orderLines: order.lines,
-      bagLines: [],
-      menu,
-      createId: randomUUID,
-    })
-    return {
-      order,
-      unavailableCount: plan.skipped.length,
-      subtotalCents: calculateSubtotalCents(plan.bagLines),
-    }
-  }, [order, menu])
+  const plan = planReorder({
+    orderLines: order.lines,
+    bagLines: [],
+    menu,
+    createId: randomUUID,
+  })
+  return {
+    order,
+    unavailableCount: plan.skipped.length,
+    subtotalCents: calculateSubtotalCents(plan.bagLines),
+  }
 }

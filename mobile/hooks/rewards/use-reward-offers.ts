@@ -5,7 +5,6 @@ import {
   getNextRewardProgress,
   getRewardAvailability,
 } from '@second-steep/domain/rewards'
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCurrentMenu, useRewards } from '@/hooks/catalog/use-catalog'
@@ -30,11 +29,8 @@ export function useRewardOffer(reward: Reward, ignoredLineId?: string) {
 export function useRewardChoices({ rewardClass }: Reward) {
   const { menuIndex, error, refetch } = useCurrentMenu()
   const usualItems = useUsuals().data?.items
-  const choices = useMemo(
-    () =>
-      menuIndex && listRewardChoices(rewardClass, menuIndex, usualItems ?? []),
-    [rewardClass, menuIndex, usualItems],
-  )
+  const choices =
+    menuIndex && listRewardChoices(rewardClass, menuIndex, usualItems ?? [])
   return { choices, error, refetch }
 }
 
