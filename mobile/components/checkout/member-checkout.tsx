@@ -9,6 +9,8 @@ import { ClosedNotice } from '@/components/location/closed-notice'
 import { LocationChangeNotice } from '@/components/location/location-change-notice'
 import { LocationSheet } from '@/components/location/location-sheet'
 import { CoinStrip } from '@/components/order/coin-strip'
+import { OrderLineRow } from '@/components/order/order-line-row'
+import { Panel } from '@/components/ui/panel'
 import { useCheckoutForm } from '@/hooks/checkout/use-checkout-form'
 import { usePaymentAttempt } from '@/hooks/checkout/use-payment-recovery'
 import { clearCheckoutFailure, useCheckoutStore } from '@/stores/checkout.store'
@@ -68,6 +70,11 @@ export function MemberCheckout({ user }: { user: User }) {
         {bag.coinsEarned > 0 && (
           <CoinStrip message={t('earn', { count: bag.coinsEarned })} />
         )}
+        <Panel title={t('summary')} className="gap-3">
+          {bag.pricedLines.map((line) => (
+            <OrderLineRow key={line.id} line={line} />
+          ))}
+        </Panel>
       </View>
       <LocationSheet
         isOpen={isSheetOpen}

@@ -11,7 +11,7 @@ interface Props {
   onChangeFulfilment(): void
 }
 
-/** Pays, or says what prevents payment and leads to its remedy. */
+/** Pays, or says what prevents payment and opens the screen that resolves it. */
 export function PayButton({ form, onChangeFulfilment }: Props) {
   const { t } = useTranslation('checkout')
   const navigation = useNavigation()

@@ -1,18 +1,15 @@
 import { formatCents } from '@second-steep/domain/money'
 import { useTranslation } from 'react-i18next'
 
-import { AppText } from '@/components/ui/app-text'
 import { Panel } from '@/components/ui/panel'
 import { ValueRow } from '@/components/ui/value-row'
 import type { CheckoutForm } from '@/hooks/checkout/use-checkout-form'
-import { summarizeLines } from '@/lib/text/describe-order'
 
 export function TotalsPanel({ form }: { form: CheckoutForm }) {
   const { t } = useTranslation()
-  const { lines, pricedLines, totals } = form.bag
+  const { lines, totals } = form.bag
   return (
     <Panel className="gap-1.5">
-      <AppText weight="semibold">{summarizeLines(pricedLines)}</AppText>
       <ValueRow
         label={t('totals.subtotal')}
         value={formatCents(totals.subtotalCents)}
