@@ -5,11 +5,13 @@ import { Illustration } from '@/components/illustrations/illustration'
 import { AppText } from '@/components/ui/app-text'
 import { RoundButton } from '@/components/ui/round-button'
 import { useUnseenGift } from '@/hooks/gift/use-gifts'
+import { useIsCompact } from '@/hooks/use-is-compact'
 import { describeCounterparty } from '@/lib/text/describe-gift'
 
 export function GiftGreeting() {
   const { t } = useTranslation(['gift', 'common'])
   const { gift, dismissGift } = useUnseenGift()
+  const isCompact = useIsCompact()
   if (!gift) return null
 
   return (
@@ -17,9 +19,11 @@ export function GiftGreeting() {
       role="status"
       className="flex-row items-center rounded-card bg-card py-2.5 pl-2.5"
     >
-      <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-field bg-matcha">
-        <Illustration scene="gift" width={76} />
-      </View>
+      {!isCompact && (
+        <View className="h-16 w-16 items-center justify-center overflow-hidden rounded-field bg-matcha">
+          <Illustration scene="gift" width={76} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5 pl-3">
         <AppText size="row" weight="semibold" numberOfLines={3}>
           {t('greeting.title', {

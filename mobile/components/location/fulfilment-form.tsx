@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice'
 import { PillButton } from '@/components/ui/pill-button'
 import { MODE_ICONS } from '@/constants/mode-icons'
 import { useFulfilmentForm } from '@/hooks/bag/use-fulfilment-form'
+import { useIsShortWindow } from '@/hooks/use-is-short-window'
 
 import { LocationRow } from './location-row'
 import { UnavailableLinesNotice } from './unavailable-lines-notice'
@@ -27,6 +28,7 @@ interface Props {
 export function FulfilmentForm({ locations, onConfirmed }: Props) {
   const { t } = useTranslation(['location', 'common'])
   const form = useFulfilmentForm(onConfirmed)
+  const isShortWindow = useIsShortWindow()
   // An untouched form must not open the keyboard over the other choices.
   const [hasSelectedMode, setHasSelectedMode] = useState(false)
   const selectedLocation = locations.find(({ id }) => id === form.locationId)
@@ -46,9 +48,12 @@ export function FulfilmentForm({ locations, onConfirmed }: Props) {
       {selectedLocation && (
         <>
           <WeeklyHours location={selectedLocation} />
-          <AppText role="heading" size="input" weight="bold">
-            {t('modeTitle')}
-          </AppText>
+          {/* On a short window, the heading would push Confirm out of view. */}
+          {!isShortWindow && (
+            <AppText role="heading" size="input" weight="bold">
+              {t('modeTitle')}
+            </AppText>
+          )}
           <View role="radiogroup" aria-label={t('modeTitle')} className="gap-2">
             {selectedLocation.modes.map((mode) => (
               <ChoiceRow

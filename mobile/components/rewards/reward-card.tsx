@@ -7,6 +7,7 @@ import { View } from 'react-native'
 
 import { AppText } from '@/components/ui/app-text'
 import { CoinGlyph } from '@/components/ui/coin-glyph'
+import { Icon } from '@/components/ui/icon'
 import { ItemPicture } from '@/components/ui/item-picture'
 import { ProgressTrack } from '@/components/ui/progress-track'
 import { Tappable } from '@/components/ui/tappable'
@@ -61,7 +62,8 @@ export function RewardCard({ reward }: { reward: Reward }) {
     describeRewardBlocker(offer) ??
     (availableChoices &&
       t(`card.${rewardClass}`, { count: availableChoices.length }))
-  const canChoose = offer?.status === 'available'
+  const isAffordable = offer?.status === 'available'
+  const hasNoChoices = availableChoices?.length === 0
   const coverEntry = choices?.[0]?.entry
 
   return (
@@ -73,7 +75,7 @@ export function RewardCard({ reward }: { reward: Reward }) {
           t('common:coins', { count: costCoins }),
           detail,
         ])}
-        disabled={isSignedIn && !canChoose}
+        disabled={isSignedIn && !isAffordable}
         onPress={() =>
           isSignedIn ? setIsChooserOpen(true) : navigation.navigate('SignIn')
         }
@@ -106,8 +108,11 @@ export function RewardCard({ reward }: { reward: Reward }) {
               />
             )}
           </View>
-          {canChoose && <ChooseLabel />}
+          {isAffordable && !hasNoChoices && <ChooseLabel />}
         </View>
+        {isAffordable && hasNoChoices && (
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        )}
       </Tappable>
       <RewardChooserSheet
         reward={reward}

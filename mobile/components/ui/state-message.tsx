@@ -5,6 +5,7 @@ import {
   Illustration,
   type SceneName,
 } from '@/components/illustrations/illustration'
+import { useIsShortWindow } from '@/hooks/use-is-short-window'
 
 import { AppText } from './app-text'
 import { Icon, type IconName } from './icon'
@@ -18,10 +19,11 @@ type Props = PropsWithChildren<ArtworkProps> & {
 }
 
 function StateArtwork(props: ArtworkProps) {
+  const isShortWindow = useIsShortWindow()
   if ('scene' in props) {
     return (
       <View className="mb-3 rounded-feature bg-matcha px-2.5 py-4">
-        <Illustration scene={props.scene} width={220} />
+        <Illustration scene={props.scene} width={isShortWindow ? 120 : 220} />
       </View>
     )
   }

@@ -1,11 +1,11 @@
 import type { SavedCard } from '@second-steep/domain/contracts/saved-card'
 
-/** "Visa •••• 4821" */
+/** "Visa •••• 4821", with a no-break space before the digits. */
 export function describeCard({
   brand,
   last4,
 }: Pick<SavedCard, 'brand' | 'last4'>): string {
-  return `${brand} •••• ${last4}`
+  return `${brand} ••••\u00A0${last4}`
 }
 
 /** "08/29" */
