@@ -1,5 +1,15 @@
 const SHIPPED = '^(domain|server|mobile|backoffice)/'
 const TESTS = '/(test|__tests__)/'
+// Each of the app's layers may import only those after it.
+const APP_LAYERS = [
+  'app',
+  'providers',
+  'components',
+  'hooks',
+  'lib',
+  'api',
+  'stores',
+]
 
 function forbidImports(name, from, to) {
   return { name, severity: 'error', from, to }
@@ -26,6 +36,13 @@ module.exports = {
       'workspaces-share-only-domain',
       { path: SHIPPED, pathNot: TESTS },
       { path: '^(server|mobile|backoffice)/', pathNot: '^$1/' },
+    ),
+    ...APP_LAYERS.map((layer, index) =>
+      forbidImports(
+        `${layer}-imports-no-higher-layer`,
+        { path: `^mobile/${layer}/` },
+        { path: `^mobile/(${APP_LAYERS.slice(0, index).join('|')})/` },
+      ),
     ),
     forbidImports(
       'only-the-entry-imports-device-services',
