@@ -2,7 +2,8 @@ import type { NotNull } from 'kysely'
 
 import type { ServerContext } from '../context'
 import type { Database, Transaction } from '../database/database'
-import type { MemberRow } from '../database/tables/accounts'
+import { type Placeholders, prepareQuery } from '../database/prepared-query'
+import { type MemberRow, USER_COLUMNS } from '../database/tables/accounts'
 import { addMilliseconds, DAY_MS } from '../time'
 import { createSessionToken, hashSessionToken } from './session-token'
 
@@ -32,19 +33,25 @@ export async function createMemberSession(
   return token
 }
 
+const selectSessionMember = prepareQuery(
+  'selectSessionMember',
+  (database, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+    database
+      .selectFrom('memberSessions')
+      .innerJoin('users', 'users.id', 'memberSessions.userId')
+      .select([...USER_COLUMNS, 'tokenHash as sessionTokenHash', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash)
+      .$narrowType<{ phone: NotNull }>(),
+)
+
 /** Also records the session's use, which costs one write a day. */
 export async function findMemberByToken(
   { database, clock }: ServerContext,
   token: string,
 ): Promise<SignedInMember | undefined> {
-  const member = await database
-    .selectFrom('memberSessions')
-    .innerJoin('users', 'users.id', 'memberSessions.userId')
-    .selectAll('users')
-    .select(['tokenHash as sessionTokenHash', 'lastUsedAt'])
-    .where('tokenHash', '=', hashSessionToken(token))
-    .$narrowType<{ phone: NotNull }>()
-    .executeTakeFirst()
+  const [member] = await selectSessionMember(database, {
+    tokenHash: hashSessionToken(token),
+  })
 
   const now = clock.now()
   if (member && addMilliseconds(member.lastUsedAt, USE_RESOLUTION_MS) < now) {

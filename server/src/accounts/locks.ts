@@ -1,6 +1,22 @@
 import type { Transaction } from '../database/database'
-import type { MemberRow, UserRow } from '../database/tables/accounts'
+import { type Placeholders, prepareQuery } from '../database/prepared-query'
+import {
+  type MemberRow,
+  USER_COLUMNS,
+  type UserRow,
+} from '../database/tables/accounts'
 import { Refusal } from '../http/refusal'
+
+const selectUsersForUpdate = prepareQuery(
+  'selectUsersForUpdate',
+  (database, { userIds }: Placeholders<{ userIds: string[] }>) =>
+    database
+      .selectFrom('users')
+      .select(USER_COLUMNS)
+      .where((eb) => eb('id', '=', eb.fn.any(userIds)))
+      .orderBy('id')
+      .forNoKeyUpdate(),
+)
 
 /**
  * Locks users in id order, so concurrent transfers cannot deadlock. Pass every
@@ -10,13 +26,7 @@ export function lockAccounts(
   transaction: Transaction,
   userIds: string[],
 ): Promise<UserRow[]> {
-  return transaction
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute()
+  return selectUsersForUpdate(transaction, { userIds })
 }
 
 /**

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 
 import type { Database } from '../database/database'
+import { prepareQuery } from '../database/prepared-query'
 import { loadCatalog } from './load-catalog'
 import { buildSnapshot, type CatalogSnapshot } from './snapshot'
 
@@ -11,6 +12,10 @@ export interface CatalogCache {
    */
   getSnapshot(): Promise<CatalogSnapshot>
 }
+
+const selectRevision = prepareQuery('selectRevision', (database) =>
+  database.selectFrom('catalogRevision').select('revision'),
+)
 
 export function createCatalogCache(database: Database): CatalogCache {
   let cached:
@@ -35,10 +40,9 @@ export function createCatalogCache(database: Database): CatalogCache {
   async function checkRevision(): Promise<CatalogSnapshot> {
     await setImmediate()
     scheduledCheck = undefined
-    const { revision } = await database
-      .selectFrom('catalogRevision')
-      .select('revision')
-      .executeTakeFirstOrThrow()
+    const [row] = await selectRevision(database, {})
+    if (!row) throw new Error('catalog_revision has no row')
+    const { revision } = row
     if (cached?.revision !== revision) {
       cached = { revision, snapshot: loadSnapshot() }
     }

@@ -38,13 +38,15 @@ export interface PricedOrder {
   coinsSpent: number
 }
 
+export function createLocationClosed(): Refusal {
+  return new Refusal(
+    'locationClosed',
+    "This cafe isn't taking orders right now",
+  )
+}
+
 function assertLocationServes(location: CafeLocation, request: OrderRequest) {
-  if (!isTakingOrders(location)) {
-    throw new Refusal(
-      'locationClosed',
-      "This cafe isn't taking orders right now",
-    )
-  }
+  if (!isTakingOrders(location)) throw createLocationClosed()
   if (!location.modes.includes(request.mode)) {
     throw new Refusal(
       'modeUnavailable',

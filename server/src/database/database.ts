@@ -7,6 +7,7 @@ import {
 import pg from 'pg'
 import type { Logger } from 'pino'
 
+import { addStatementNames } from './statement-names'
 import type { AccountTables } from './tables/accounts'
 import type { CatalogTables } from './tables/catalog'
 import type { GiftTables } from './tables/gifts'
@@ -57,7 +58,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
     // JSON columns are stored in camel case, so their keys need no mapping.
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   })

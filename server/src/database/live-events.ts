@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { type Expression, sql } from 'kysely'
 
 import type { Database } from './database'
 
@@ -9,9 +9,9 @@ export type LiveEvent =
   | { type: 'account'; userId: string }
   | { type: 'order'; orderId: string; userId: string | null }
 
-/** An SQL expression that publishes `event` when it is evaluated. */
-export function buildNotification(event: LiveEvent) {
-  return sql`pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`
+/** An SQL expression that publishes `event`, which pg serializes as JSON. */
+export function buildNotification(event: LiveEvent | Expression<LiveEvent>) {
+  return sql`pg_notify(${LIVE_CHANNEL}, ${event})`
 }
 
 /** Reaches every server process, once the surrounding transaction commits. */

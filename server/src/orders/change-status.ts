@@ -10,11 +10,22 @@ import {
   type LiveEvent,
   publishLiveEvent,
 } from '../database/live-events'
-import type { OrderRow, OrdersTable } from '../database/tables/orders'
+import type { Placeholders } from '../database/prepared-query'
+import {
+  ORDER_COLUMNS,
+  type OrderRow,
+  type OrdersTable,
+} from '../database/tables/orders'
 import { Refusal } from '../http/refusal'
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time'
 
 type StatusChanges = Updateable<OrdersTable> & { status: OrderStatus }
+
+type StatusUpdate = StatusChanges & {
+  orderId: string
+  previousStatus: OrderStatus
+  event: LiveEvent
+}
 
 const STATUS_TIMEOUTS_MS: Partial<Record<OrderStatus, number>> = {
   pendingPayment: 5 * MINUTE_MS,
@@ -62,25 +73,43 @@ export function publishOrderEvent(
   return publishLiveEvent(transaction, toOrderEvent(order))
 }
 
-/**
- * Builds the update that changes the status and publishes the event. It matches
- * no row once the order has left `order.status`. Throws for an illegal transition.
- */
-export function buildStatusUpdate(
-  database: Database,
+/** The values for `buildStatusUpdate`. Throws for an illegal transition. */
+export function getStatusUpdateValues<Changes extends StatusChanges>(
   order: OrderRow,
-  changes: StatusChanges,
+  changes: Changes,
   now: Date,
 ) {
   if (!canTransition(order.status, changes.status))
     throw createStatusConflict(order)
+  return {
+    ...changes,
+    ...getStatusColumns(changes.status, now),
+    orderId: order.id,
+    previousStatus: order.status,
+    event: toOrderEvent(order),
+  }
+}
+
+/**
+ * Builds the update that changes the status and publishes the event. It matches
+ * no row once the order has left `previousStatus`.
+ */
+export function buildStatusUpdate(
+  database: Database,
+  {
+    orderId,
+    previousStatus,
+    event,
+    ...columns
+  }: StatusUpdate | Placeholders<StatusUpdate>,
+) {
   return database
     .updateTable('orders')
-    .set({ ...changes, ...getStatusColumns(changes.status, now) })
-    .where('id', '=', order.id)
-    .where('status', '=', order.status)
-    .returningAll()
-    .returning(buildNotification(toOrderEvent(order)).as('notification'))
+    .set(columns)
+    .where('id', '=', orderId)
+    .where('status', '=', previousStatus)
+    .returning(ORDER_COLUMNS)
+    .returning(buildNotification(event).as('notification'))
 }
 
 /** `order` must be locked by `transaction`. Throws for an illegal transition. */
@@ -90,6 +119,6 @@ export async function changeOrderStatus(
   changes: StatusChanges,
   now: Date,
 ): Promise<OrderRow> {
-  const update = buildStatusUpdate(transaction, order, changes, now)
-  return update.executeTakeFirstOrThrow()
+  const values = getStatusUpdateValues(order, changes, now)
+  return buildStatusUpdate(transaction, values).executeTakeFirstOrThrow()
 }

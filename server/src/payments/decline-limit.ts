@@ -1,24 +1,23 @@
-import { sql } from 'kysely'
+import { type Expression, sql } from 'kysely'
 
 import { assertWithinLimits } from '../http/rate-limit'
 import type { Settings } from '../settings'
-import { addMilliseconds, DAY_MS } from '../time'
+import { DAY_MS } from '../time'
 
 /**
- * An SQL expression for the times of the member's other declined and pending
+ * An SQL expression for the times of the member's declined and pending
  * payments of the last day. Pending ones count, so parallel requests are limited.
  */
 export function selectUnapprovedPaymentTimes(
-  { userId, idempotencyKey }: { userId: string; idempotencyKey: string },
-  now: Date,
+  userId: Expression<string>,
+  now: Expression<Date>,
 ) {
   return sql<Date[]>`array(
     select created_at from orders
     where user_id = ${userId}
       and status in ('pendingPayment', 'cancelled')
-      and created_at > ${addMilliseconds(now, -DAY_MS)}
+      and created_at > ${now}::timestamptz - ${DAY_MS} * interval '1 ms'
       and payment_status in ('pending', 'declined')
-      and idempotency_key <> ${idempotencyKey}
   )`
 }
 

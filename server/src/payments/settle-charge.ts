@@ -2,8 +2,13 @@ import { deleteSavedCards } from '../cards/saved-cards'
 import type { ServerContext } from '../context'
 import type { Database } from '../database/database'
 import { enqueueJob } from '../database/enqueue-job'
+import { type Placeholders, prepareQuery } from '../database/prepared-query'
 import type { OrderRow } from '../database/tables/orders'
-import { buildStatusUpdate, publishOrderEvent } from '../orders/change-status'
+import {
+  buildStatusUpdate,
+  getStatusUpdateValues,
+  publishOrderEvent,
+} from '../orders/change-status'
 import { PAYMENT_TIMEOUT_REASON } from '../orders/expire-orders'
 import {
   declineOrder,
@@ -25,10 +30,33 @@ function getPaymentColumns(order: OrderRow, approval: Approval) {
   return {
     paymentStatus: 'approved',
     paymentRef: approval.paymentRef,
-    cardBrand: order.cardBrand ?? card?.brand,
-    cardLast4: order.cardLast4 ?? card?.last4,
+    cardBrand: order.cardBrand ?? card?.brand ?? null,
+    cardLast4: order.cardLast4 ?? card?.last4 ?? null,
   } as const
 }
+
+function getPaidOrderValues(order: OrderRow, approval: Approval, now: Date) {
+  return getStatusUpdateValues(
+    order,
+    { ...getPaymentColumns(order, approval), status: 'paid', paidAt: now },
+    now,
+  )
+}
+
+const updatePaidOrder = prepareQuery(
+  'updatePaidOrder',
+  (database, values: Placeholders<ReturnType<typeof getPaidOrderValues>>) =>
+    database
+      .with('paidOrder', () => buildStatusUpdate(database, values))
+      .with('settledCharge', (query) =>
+        query
+          .deleteFrom('pendingCharges')
+          .using('paidOrder')
+          .whereRef('orderId', '=', 'paidOrder.id'),
+      )
+      .selectFrom('paidOrder')
+      .selectAll(),
+)
 
 /**
  * Marks the order paid and deletes its pending charge, in one atomic statement.
@@ -41,23 +69,11 @@ export async function markOrderPaid(
   now: Date,
 ): Promise<OrderRow | undefined> {
   if (order.status !== 'pendingPayment') return undefined
-  const update = buildStatusUpdate(
+  const [paidOrder] = await updatePaidOrder(
     database,
-    order,
-    { ...getPaymentColumns(order, approval), status: 'paid', paidAt: now },
-    now,
+    getPaidOrderValues(order, approval, now),
   )
-  return database
-    .with('paidOrder', () => update)
-    .with('settledCharge', (query) =>
-      query
-        .deleteFrom('pendingCharges')
-        .using('paidOrder')
-        .whereRef('orderId', '=', 'paidOrder.id'),
-    )
-    .selectFrom('paidOrder')
-    .selectAll()
-    .executeTakeFirst()
+  return paidOrder
 }
 
 async function recordApproval(

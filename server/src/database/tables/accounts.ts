@@ -25,6 +25,25 @@ interface UsersTable {
 }
 export type UserRow = Selectable<UsersTable>
 
+/** For a prepared query, which cannot use `selectAll`. */
+export const USER_COLUMNS = [
+  'users.id',
+  'users.phone',
+  'users.name',
+  'users.searchName',
+  'users.memberCode',
+  'users.referralCode',
+  'users.referredBy',
+  'users.coinBalance',
+  'users.lifetimeCoins',
+  'users.pushToken',
+  'users.pushPlatform',
+  'users.pushSessionHash',
+  'users.notificationsEnabled',
+  'users.createdAt',
+  'users.deletedAt',
+] as const
+
 /** A user whose account is not deleted. */
 export type MemberRow = UserRow & { phone: string }
 

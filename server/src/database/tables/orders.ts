@@ -49,6 +49,45 @@ export interface OrdersTable {
 }
 export type OrderRow = Selectable<OrdersTable>
 
+/** For a prepared query, which cannot use `selectAll`. */
+export const ORDER_COLUMNS = [
+  'id',
+  'number',
+  'userId',
+  'idempotencyKey',
+  'requestHash',
+  'locationId',
+  'locationName',
+  'locationAddress',
+  'mode',
+  'tableNumber',
+  'lines',
+  'searchText',
+  'taxRate',
+  'subtotalCents',
+  'taxCents',
+  'tipCents',
+  'totalCents',
+  'coinsEarned',
+  'coinsSpent',
+  'status',
+  'statusExpiresAt',
+  'prepMinutes',
+  'readyAt',
+  'cancelReason',
+  'paymentStatus',
+  'paymentMethod',
+  'paymentRef',
+  'cardBrand',
+  'cardLast4',
+  'createdAt',
+  'paidAt',
+  'acceptedAt',
+  'markedReadyAt',
+  'completedAt',
+  'cancelledAt',
+] as const
+
 export interface OrderTables {
   orders: OrdersTable
   orderCounters: { locationId: string; localDate: string; lastNumber: number }
