@@ -1,3 +1,4 @@
+import { getVisibleText } from './support/app-actions'
 import { sendGift } from '../support/membership'
 import { expect, test } from './support/fixtures'
 
@@ -15,9 +16,7 @@ test('markup in a name or gift message stays text in the app', async ({
 
   for (const path of ['/', '/activity', '/gifts']) {
     await openApp(path, member)
-    await expect(page.getByText(NAME).filter({ visible: true })).toBeVisible()
-    await expect(
-      page.getByText(MESSAGE).filter({ visible: true }),
-    ).toBeVisible()
+    await expect(getVisibleText(page, NAME)).toBeVisible()
+    await expect(getVisibleText(page, MESSAGE)).toBeVisible()
   }
 })

@@ -31,7 +31,7 @@ test('Rewards and coin activity for a regular', async ({
   await expect(getBalance(page, 120)).toBeVisible()
   await captureApp(page, 'rewards')
 
-  await page.getByText('Bring a friend').scrollIntoViewIfNeeded()
+  await getVisibleText(page, 'Bring a friend').scrollIntoViewIfNeeded()
   await captureApp(page, 'rewards-guide')
 
   await getButton(page, 'See all coin activity').click()
@@ -45,7 +45,7 @@ test('the item chooser', async ({ page, cafe, openApp }) => {
   await captureApp(page, 'chooser')
 
   await page.getByLabel('Search drinks').fill('macha')
-  await expect(page.getByText('No items match')).toBeVisible()
+  await expect(getVisibleText(page, 'No items match')).toBeVisible()
   await captureApp(page, 'chooser-no-match')
 
   await page.getByLabel('Search drinks').fill('matcha pur')

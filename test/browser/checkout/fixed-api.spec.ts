@@ -13,6 +13,7 @@ import {
   getHeading,
   getPayButton,
   payWithNewCard,
+  waitForOrderRequest,
 } from '../support/checkout-actions'
 import { createBagLine, seedBag } from '../support/checkout-fixtures'
 import { test as base, expect } from '../support/fixtures'
@@ -73,7 +74,7 @@ test('a slow call shows a spinner after 400 ms', async ({
   const button = getButton(page, 'Place order')
   await expect(button).toBeEnabled()
   await page.clock.pauseAt(Date.now() + 60_000)
-  await Promise.all([page.waitForRequest('**/orders'), button.click()])
+  await Promise.all([waitForOrderRequest(page), button.click()])
 
   await page.clock.runFor(399)
   await expect(button.getByRole('progressbar')).toBeHidden()

@@ -9,6 +9,8 @@ import {
   listOrders,
   openCardSheet,
   payWithNewCard,
+  routeOrderRequests,
+  waitForOrderRequest,
 } from '../support/checkout-actions'
 import { test } from '../support/checkout-fixtures'
 import { expect } from '../support/fixtures'
@@ -31,12 +33,13 @@ function withholdChargeOutcomes(cafe) {
 
 /** Pays with a request that fails in transit, and returns its late delivery. */
 async function payWithDelayedRequest(page, member) {
-  await page.route('**/orders', (route) => route.abort(), { times: 1 })
+  await routeOrderRequests(page, (route) => route.abort())
   const [request] = await Promise.all([
-    page.waitForRequest('**/orders'),
+    waitForOrderRequest(page),
     payWithNewCard(page),
   ])
   await expect(getVisibleText(page, NOT_RECEIVED_TITLE)).toBeVisible()
+  await page.unrouteAll()
   const headers = { 'idempotency-key': request.headers()['idempotency-key'] }
   return () => member.post('/orders', request.postDataJSON(), headers)
 }
@@ -69,7 +72,7 @@ test('a paid order whose answer was lost leaves the bag after a restart', async 
   openCheckout,
   page,
 }) => {
-  await page.route('**/orders', (route) => route.fetch())
+  await routeOrderRequests(page, (route) => route.fetch())
   await openCheckout()
   await payWithNewCard(page)
   await expect.poll(() => listChargedAmounts(cafe)).toEqual([520])

@@ -61,11 +61,11 @@ test('scrolling loads the entries past the first page', async ({
     })
   }
   await openApp('/activity', member)
-  await page.getByText('“Adjustment 24”').hover()
+  await getVisibleText(page, '“Adjustment 24”').hover()
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000)
-    await expect(page.getByText('“Adjustment 0”')).toBeInViewport({
+    await expect(getVisibleText(page, '“Adjustment 0”')).toBeInViewport({
       timeout: 500,
     })
   }).toPass()

@@ -1,5 +1,5 @@
 import { MEMBER_LOGINS } from '../../../dev/demo/logins'
-import { getButton, openBag } from '../support/app-actions'
+import { getButton, getVisibleText, openBag } from '../support/app-actions'
 import { markSoldOut } from '../support/catalog-edits'
 import { expect, test } from '../support/fixtures'
 import { getBagLine } from '../support/menu-actions'
@@ -23,7 +23,7 @@ test('a usual item keeps its last options and shows their price', async ({
 
   await getChoiceTile(page, 'Ube Matcha').click()
 
-  await expect(page.getByText('You pay $0.70 for extras')).toBeVisible()
+  await expect(getVisibleText(page, 'You pay $0.70 for extras')).toBeVisible()
 })
 
 test('a usual item whose milk is sold out opens with no milk chosen', async ({
@@ -52,7 +52,7 @@ test('a search for a treat finds nothing among the drinks', async ({
 }) => {
   await page.getByLabel('Search drinks').fill('tiramisu')
 
-  await expect(page.getByText('No items match')).toBeVisible()
+  await expect(getVisibleText(page, 'No items match')).toBeVisible()
 })
 
 test('a misspelt search offers the near spelling', async ({ page }) => {
@@ -93,7 +93,7 @@ test('Back from Customise returns to the chooser', async ({ page }) => {
   await getButton(page, 'Back').click()
 
   await getChoiceTile(page, 'Latte').click()
-  await expect(page.getByText('Latte is in your bag')).toBeVisible()
+  await expect(getVisibleText(page, 'Latte is in your bag')).toBeVisible()
 })
 
 test('Back from Customise keeps the search', async ({ page }) => {

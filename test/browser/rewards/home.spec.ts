@@ -72,11 +72,11 @@ test('a tier reached on another tab is celebrated on Home, once', async ({
   await expect(getTierBadge(page, 'Whisk')).toBeVisible()
 
   await openTab(page, 'Home')
-  await expect(page.getByText("You've reached Whisk")).toBeVisible()
+  await expect(getVisibleText(page, "You've reached Whisk")).toBeVisible()
 
   await page.reload()
   await expect(getBalance(page, 48)).toBeVisible()
-  await expect(page.getByText("You've reached Whisk")).toBeHidden()
+  await expect(getVisibleText(page, "You've reached Whisk")).toBeHidden()
 })
 
 test('a negative balance is explained, and counts toward the distance', async ({
@@ -87,6 +87,8 @@ test('a negative balance is explained, and counts toward the distance', async ({
   await openApp('/', await createOverdrawnMember(cafe))
 
   await expect(getBalance(page, '−100')).toBeVisible()
-  await expect(page.getByText('A refunded order took back coins')).toBeVisible()
-  await expect(page.getByText('200 coins to a free drink')).toBeVisible()
+  await expect(
+    getVisibleText(page, 'A refunded order took back coins'),
+  ).toBeVisible()
+  await expect(getVisibleText(page, '200 coins to a free drink')).toBeVisible()
 })

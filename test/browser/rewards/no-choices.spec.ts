@@ -1,4 +1,4 @@
-import { getButton } from '../support/app-actions'
+import { getButton, getVisibleText } from '../support/app-actions'
 import {
   markRewardItemsSoldOut,
   moveRewardItems,
@@ -40,7 +40,7 @@ test.describe('with every eligible item sold out', () => {
 
     await getChoiceTile(page, 'Tiramisu').click()
 
-    await expect(page.getByText('Tiramisu is in your bag')).toBeVisible()
+    await expect(getVisibleText(page, 'Tiramisu is in your bag')).toBeVisible()
   })
 
   test('closing the location sheet returns to the chooser', async ({

@@ -25,7 +25,7 @@ test('a free drink is in the bag two taps from Home', async ({
   await getButton(page, /Ready to redeem$/).click()
   await getChoiceTile(page, 'Latte').click()
 
-  await expect(page.getByText('Latte is in your bag')).toBeVisible()
+  await expect(getVisibleText(page, 'Latte is in your bag')).toBeVisible()
   await leaveChooser(page, 'View bag')
   await expect(getBagLine(page, 'Latte')).toContainText('$0.00')
 })

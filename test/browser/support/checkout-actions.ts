@@ -37,6 +37,20 @@ export async function payWithNewCard(page, outcome?) {
   await confirmPayment(await openCardSheet(page), outcome)
 }
 
+// History reads the same path with GET.
+const isOrderRequest = (request) =>
+  request.method() === 'POST' && request.url().endsWith('/orders')
+
+export function waitForOrderRequest(page) {
+  return page.waitForRequest(isOrderRequest)
+}
+
+export function routeOrderRequests(page, handleRoute) {
+  return page.route('**/orders', (route, request) =>
+    isOrderRequest(request) ? handleRoute(route) : route.fallback(),
+  )
+}
+
 export function expectOrderPlaced(page) {
   return expect(getHeading(page, 'The cafe has your order')).toBeVisible()
 }

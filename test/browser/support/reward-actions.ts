@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { getButton } from './app-actions'
+import { getButton, getVisibleText } from './app-actions'
 import { advanceOrderToReady } from './order-actions'
 
 /** The balance on Home, Rewards or Coin activity; `coins` is as displayed. */
@@ -27,7 +27,7 @@ export function getChoiceTile(page, itemName) {
 export async function chooseRewardItem(page, rewardClass, itemName) {
   await getRewardCard(page, rewardClass).click()
   await getChoiceTile(page, itemName).click()
-  await expect(page.getByText(`${itemName} is in your bag`)).toBeVisible()
+  await expect(getVisibleText(page, `${itemName} is in your bag`)).toBeVisible()
 }
 
 /** `buttonName` is "Close" or "View bag". */
