@@ -1,5 +1,5 @@
-import { getVisibleText } from './support/app-actions'
 import { sendGift } from '../support/membership'
+import { getVisibleText } from './support/app-actions'
 import { expect, test } from './support/fixtures'
 
 const NAME = '<b>Ada</b>'

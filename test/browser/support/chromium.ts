@@ -3,6 +3,25 @@ import { delimiter, join } from 'node:path'
 
 import { exitWithError, StartupError } from '../../../server/src/startup-error'
 
+const DISABLED_FEATURES = [
+  // These load two hidden pages in every context, for about 1 s of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own, so its entries that affect navigation
+  // or make background requests are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+]
+
 function findChromiumOnPath() {
   return (process.env.PATH ?? '')
     .split(delimiter)
@@ -22,5 +41,8 @@ export function getLaunchOptions() {
       ),
     )
   }
-  return { executablePath, args: ['--disable-quic'] }
+  return {
+    executablePath,
+    args: ['--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+  }
 }
