@@ -4,7 +4,12 @@ import { expect, test } from 'vitest'
 
 import { countOutcomes, runConcurrently } from '../support/membership'
 import { createDeployment } from '../support/release/deployment'
-import { createLine, createTestCafe, submitOrder } from '../support/test-cafe'
+import {
+  createCardPayment,
+  createLine,
+  createTestCafe,
+  submitOrder,
+} from '../support/test-cafe'
 import { DRILL_SIZE, reportFigures } from './support/drill-size'
 import { countRecords, expectInvariantsToHold } from './support/invariants'
 
@@ -12,8 +17,8 @@ const PAID_ORDERS_PER_MEMBER = 4
 // The member's 100 coins cover exactly one of these.
 const REDEMPTION_ATTEMPTS_PER_MEMBER = 4
 
-async function startTwoServers() {
-  const deployment = await createDeployment()
+async function startTwoServers(environment?) {
+  const deployment = await createDeployment(environment)
   const servers = await Promise.all([
     deployment.startServer(),
     deployment.startServer(),
@@ -89,6 +94,26 @@ test('of Ready on one process and Cancel on the other, exactly one wins', async 
   }
 
   await expectInvariantsToHold(deployment)
+})
+
+test('the limit on declined payments holds across two processes', async () => {
+  // The unset limit takes its production default of 20.
+  const { servers, cafe } = await startTwoServers({
+    DECLINES_PER_MEMBER_PER_DAY: undefined,
+  })
+  const member = await servers[0].createMember()
+
+  const responses = await runConcurrently(30, (index) =>
+    submitOrder(
+      servers[index % 2].connectClient(member),
+      cafe.buildRequest(undefined, { payment: createCardPayment('decline') }),
+    ),
+  )
+
+  expect(countOutcomes(responses)).toEqual({
+    paymentDeclined: 20,
+    tooManyDeclines: 10,
+  })
 })
 
 test.each([
