@@ -15,6 +15,8 @@ test('staff sign-in', async ({ openBackOffice }) => {
 test('kitchen', async ({ cafe, openBackOffice }) => {
   const page = await openBackOffice('barista')
   await expect(page.getByText('New orders arrive here')).toBeVisible()
+  await captureBackOffice(page, 'kitchen-new-device')
+  await page.getByRole('button', { name: 'Alder Street' }).click()
   await captureBackOffice(page, 'kitchen-empty')
 
   const { newOrder } = await createBusyKitchen(cafe)

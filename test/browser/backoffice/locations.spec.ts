@@ -90,3 +90,16 @@ test('the owner pauses ordering from a location card', async ({
 
   await expect(card).toContainText('Ordering is paused')
 })
+
+test('a new device is asked once for its location', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice('barista')
+  await getButton(page, 'Canal Yard').click()
+  await page.reload()
+
+  await expect(page.getByRole('option', { selected: true })).toHaveText(
+    'Canal Yard',
+  )
+  await expect(page.getByText('Where is this device?')).toBeHidden()
+})

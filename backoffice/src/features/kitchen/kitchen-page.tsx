@@ -12,6 +12,7 @@ import { useShell } from '../../shell/shell-context'
 import { SoundButton } from '../../shell/sound-button'
 import { AcceptingSwitch } from '../locations/accepting-switch'
 import { Board, BoardSkeleton } from './board'
+import { LocationPrompt } from './location-prompt'
 
 export function KitchenPage() {
   const { location } = useShell()
@@ -41,6 +42,7 @@ function LocationKitchen({ location }: { location: CafeLocation }) {
         </>
       }
     >
+      <LocationPrompt />
       {!location.accepting && (
         <Notice
           title="Ordering is paused"

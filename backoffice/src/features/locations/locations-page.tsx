@@ -46,16 +46,14 @@ export function LocationsPage() {
         }
       >
         {(locations) => (
-          <>
-            <div className={GRID_CLASSES}>
-              {omitArchived(locations).map((location) => (
-                <LocationCard
-                  key={location.id}
-                  location={location}
-                  onEdit={() => editor.openRecord(location.id)}
-                />
-              ))}
-            </div>
+          <div className={GRID_CLASSES}>
+            {omitArchived(locations).map((location) => (
+              <LocationCard
+                key={location.id}
+                location={location}
+                onEdit={() => editor.openRecord(location.id)}
+              />
+            ))}
             <ArchivedRecords
               title="Archived"
               collection="locations"
@@ -67,7 +65,7 @@ export function LocationsPage() {
                   detail: address,
                 }))}
             />
-          </>
+          </div>
         )}
       </QueryView>
       {editor.isOpen && (
