@@ -132,6 +132,9 @@ describe('archiving', () => {
       return rows.length
     }
 
+    // The day's first order would block on its order number, before the insert.
+    await placeCompletedOrder()
+
     let checkout
     await server.database.transaction().execute(async (transaction) => {
       const editor = { transaction, recordAudit: async () => undefined }
