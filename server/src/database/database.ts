@@ -1,5 +1,4 @@
 import {
-  CamelCasePlugin,
   Kysely,
   PostgresDialect,
   type Transaction as KyselyTransaction,
@@ -7,6 +6,7 @@ import {
 import pg from 'pg'
 import type { Logger } from 'pino'
 
+import { ColumnCasePlugin } from './column-case-plugin'
 import { addStatementNames } from './statement-names'
 import type { AccountTables } from './tables/accounts'
 import type { CatalogTables } from './tables/catalog'
@@ -59,7 +59,6 @@ export function createPool(
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
-    // JSON columns are stored in camel case, so their keys need no mapping.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ColumnCasePlugin()],
   })
 }

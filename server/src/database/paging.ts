@@ -8,10 +8,19 @@ import { type SelectQueryBuilder, sql } from 'kysely'
 import * as z from 'zod'
 
 import { Refusal } from '../http/refusal'
+import type { Placeholders } from './prepared-query'
 
 interface PagedRow {
   id: string
   createdAt: Date
+}
+
+/** A page holds the rows that sort below its bound. */
+export type PageBound = { createdAt: string; id: string }
+
+const FIRST_PAGE_BOUND: PageBound = {
+  createdAt: 'infinity',
+  id: '00000000-0000-0000-0000-000000000000',
 }
 
 const cursorSchema = z.tuple([timestampSchema, idSchema])
@@ -20,7 +29,8 @@ function encodeCursor({ createdAt, id }: PagedRow): string {
   return Buffer.from(`${createdAt.toISOString()} ${id}`).toString('base64url')
 }
 
-function decodeCursor(cursor: string): PagedRow {
+export function decodeCursor(cursor: string | undefined): PageBound {
+  if (!cursor) return FIRST_PAGE_BOUND
   const fields = Buffer.from(cursor, 'base64url').toString().split(' ')
   const { data } = cursorSchema.safeParse(fields)
   if (!data) {
@@ -29,13 +39,42 @@ function decodeCursor(cursor: string): PagedRow {
       "We couldn't load that page. Refresh the list.",
     )
   }
-  return { createdAt: new Date(data[0]), id: data[1] }
+  return { createdAt: data[0], id: data[1] }
 }
 
-/**
- * Returns the rows of `query` after `cursor`, newest first. The keyset is
- * (createdAt, id) of `table`, so inserts never shift a page.
- */
+/** The keyset is (createdAt, id) of `table`, so inserts never shift a page. */
+export function buildPageQuery<
+  Schema,
+  TableName extends keyof Schema & string,
+  Row,
+>(
+  query: SelectQueryBuilder<Schema, TableName, Row>,
+  table: NoInfer<TableName>,
+  bound: PageBound | Placeholders<PageBound>,
+) {
+  const createdAt = sql.ref(`${table}.createdAt`)
+  const id = sql.ref(`${table}.id`)
+  return query
+    .where(
+      sql<boolean>`(${createdAt}, ${id}) < (${bound.createdAt}, ${bound.id})`,
+    )
+    .orderBy(createdAt, 'desc')
+    .orderBy(id, 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1))
+}
+
+/** `rows` are the result of `buildPageQuery`. */
+export function toPage<Row extends PagedRow>(rows: Row[]): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE)
+  const lastItem = items.at(-1)
+  const hasNextPage = rows.length > PAGE_SIZE
+  return {
+    items,
+    nextCursor: hasNextPage && lastItem ? encodeCursor(lastItem) : null,
+  }
+}
+
+/** Returns the rows of `query` after `cursor`, newest first. */
 export async function selectPage<
   Schema,
   TableName extends keyof Schema & string,
@@ -45,22 +84,6 @@ export async function selectPage<
   table: NoInfer<TableName>,
   cursor: string | undefined,
 ): Promise<Page<Row>> {
-  const createdAt = sql.ref(`${table}.createdAt`)
-  const id = sql.ref(`${table}.id`)
-  let pageQuery = query.orderBy(createdAt, 'desc').orderBy(id, 'desc')
-  if (cursor) {
-    const last = decodeCursor(cursor)
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${createdAt}, ${id}) < (${last.createdAt}, ${last.id})`,
-    )
-  }
-
-  const rows: Row[] = await pageQuery.limit(PAGE_SIZE + 1).execute()
-  const items = rows.slice(0, PAGE_SIZE)
-  const lastItem = items.at(-1)
-  const hasNextPage = rows.length > PAGE_SIZE
-  return {
-    items,
-    nextCursor: hasNextPage && lastItem ? encodeCursor(lastItem) : null,
-  }
+  const pageQuery = buildPageQuery(query, table, decodeCursor(cursor))
+  return toPage<Row>(await pageQuery.execute())
 }

@@ -11,20 +11,44 @@ import {
   listUsualItems,
   RECENT_ORDER_COUNT,
 } from '@second-steep/domain/usuals'
+import type { Expression } from 'kysely'
 
 import { containsWord } from '../database/contains-word'
 import type { Database } from '../database/database'
-import { selectPage } from '../database/paging'
+import {
+  buildPageQuery,
+  decodeCursor,
+  type PageBound,
+  selectPage,
+  toPage,
+} from '../database/paging'
+import { type Placeholders, prepareQuery } from '../database/prepared-query'
 import { selectOrders, toOrder } from '../orders/order-queries'
 
-export async function listOrderHistory(
+function selectMemberOrders(
+  database: Database,
+  userId: string | Expression<string>,
+) {
+  return selectOrders(database)
+    .where('orders.userId', '=', userId)
+    .where('orders.paymentStatus', '!=', 'declined')
+}
+
+const selectUnfilteredRows = prepareQuery(
+  'selectOrderHistory',
+  (
+    database,
+    { userId, ...bound }: Placeholders<PageBound & { userId: string }>,
+  ) => buildPageQuery(selectMemberOrders(database, userId), 'orders', bound),
+)
+
+/** Not prepared: the best plan depends on the status and the words. */
+function selectFilteredPage(
   database: Database,
   userId: string,
   { status, search = '', cursor }: HistoryQuery,
-): Promise<Page<Order>> {
-  let query = selectOrders(database)
-    .where('orders.userId', '=', userId)
-    .where('orders.paymentStatus', '!=', 'declined')
+) {
+  let query = selectMemberOrders(database, userId)
   if (status) {
     query = query.where(
       'orders.status',
@@ -35,8 +59,27 @@ export async function listOrderHistory(
   for (const word of foldText(search).match(/\S+/g) ?? []) {
     query = query.where(containsWord('orders.searchText', word))
   }
+  return selectPage(query, 'orders', cursor)
+}
 
-  const page = await selectPage(query, 'orders', cursor)
+async function selectUnfilteredPage(
+  database: Database,
+  userId: string,
+  { cursor }: HistoryQuery,
+) {
+  const values = { userId, ...decodeCursor(cursor) }
+  return toPage(await selectUnfilteredRows(database, values))
+}
+
+export async function listOrderHistory(
+  database: Database,
+  userId: string,
+  query: HistoryQuery,
+): Promise<Page<Order>> {
+  const page =
+    query.status || query.search
+      ? await selectFilteredPage(database, userId, query)
+      : await selectUnfilteredPage(database, userId, query)
   return { ...page, items: page.items.map(toOrder) }
 }
 

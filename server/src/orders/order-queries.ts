@@ -1,7 +1,7 @@
 import type { Order, OrderRefund } from '@second-steep/domain/contracts/order'
 
 import type { Database } from '../database/database'
-import type { OrderRow } from '../database/tables/orders'
+import { ORDER_COLUMNS, type OrderRow } from '../database/tables/orders'
 import { createNotFoundRefusal, Refusal } from '../http/refusal'
 
 interface RefundColumns {
@@ -15,7 +15,7 @@ export function selectOrders(database: Database) {
   return database
     .selectFrom('orders')
     .leftJoin('refunds', 'refunds.orderId', 'orders.id')
-    .selectAll('orders')
+    .select(ORDER_COLUMNS)
     .select([
       'refunds.status as refundStatus',
       'refunds.reason as refundReason',
