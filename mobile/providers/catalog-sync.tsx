@@ -14,11 +14,9 @@ import { useBagStore } from '@/stores/bag.store'
 const OPENING_CHANGE_MARGIN_MS = 1000
 
 function selectDefaultLocation(locations: CafeLocation[]) {
-  const { locationId, assignLocation } = useBagStore.getState()
-  if (locations.some(({ id }) => id === locationId)) return
   const location = locations.find(isTakingOrders) ?? locations[0]
   const mode = MODES.find((mode) => location?.modes.includes(mode))
-  if (location && mode) assignLocation(location.id, mode)
+  if (location && mode) useBagStore.getState().assignLocation(location.id, mode)
 }
 
 /**
@@ -27,14 +25,18 @@ function selectDefaultLocation(locations: CafeLocation[]) {
  */
 export function CatalogSync() {
   const { data: locations, refetch } = useLocations()
+  const locationId = useBagStore((state) => state.locationId)
   useCurrentMenu()
   useRewards()
   useCafe()
 
   useEffect(() => {
-    if (!locations) return
-    selectDefaultLocation(locations)
+    if (locations && !locations.some(({ id }) => id === locationId))
+      selectDefaultLocation(locations)
+  }, [locations, locationId])
 
+  useEffect(() => {
+    if (!locations) return
     const changeTimes = locations.flatMap(({ nextChange }) =>
       nextChange ? [Date.parse(nextChange.at)] : [],
     )
