@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { formatInteger } from '@second-steep/domain/money'
 import { useTranslation } from 'react-i18next'
 
 import { AppText } from '@/components/ui/app-text'
@@ -15,16 +16,19 @@ export function BalancePill() {
   const navigation = useNavigation()
   const openTab = useOpenTab()
   const isSignedIn = useIsSignedIn()
+  const isCompact = useIsCompact()
   const member = useMember().data
 
-  const guestLabel = t(useIsCompact() ? 'signIn' : 'header.signInToEarn')
+  const guestLabel = t(isCompact ? 'signIn' : 'header.signInToEarn')
   const memberLabel = member
     ? t('coins', { count: member.coinBalance })
     : t('tabs.Rewards')
+  const label = isSignedIn ? memberLabel : guestLabel
 
   return (
     <Tappable
       role="button"
+      aria-label={label}
       onPress={() =>
         isSignedIn ? openTab('Rewards') : navigation.navigate('SignIn')
       }
@@ -32,7 +36,7 @@ export function BalancePill() {
     >
       <CoinGlyph size={20} />
       <AppText size="secondary" weight="bold">
-        {isSignedIn ? memberLabel : guestLabel}
+        {member && isCompact ? formatInteger(member.coinBalance) : label}
       </AppText>
     </Tappable>
   )
