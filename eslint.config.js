@@ -62,6 +62,20 @@ export default defineConfig(
     },
   },
   {
+    files: APP_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement:has(JSXAttribute[name.name="className"], JSXSpreadAttribute) > JSXAttribute[name.name="style"][value.expression.type="ArrayExpression"]',
+          message:
+            'Pass `style` as an object. In a browser, NativeWind appends `className` to the memoised array, which then keeps old classes.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.d.ts'],
     // Declaration merging extends an interface without adding members.
     rules: {

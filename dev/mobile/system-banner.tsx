@@ -50,7 +50,7 @@ export function SystemBanner() {
       role="region"
       aria-label="Notification"
       className="absolute inset-x-2 z-50 flex-row items-center rounded-feature border border-line bg-card pr-1"
-      style={[SHADOW_STYLE, { top: insets.top - 4 }]}
+      style={{ ...SHADOW_STYLE, top: insets.top - 4 }}
     >
       <Tappable
         role="button"

@@ -11,6 +11,7 @@ import axios from 'axios'
 import { DeviceEventEmitter, Linking, ScrollView } from 'react-native'
 
 import { useBagStore } from '@/stores/bag.store'
+import { usePreferencesStore } from '@/stores/preferences.store'
 import { useSessionStore } from '@/stores/session.store'
 
 import { MEMBER_LOGINS } from '../../dev/demo/logins'
@@ -30,6 +31,7 @@ afterAll(() => server.close())
 beforeEach(async () => {
   useSessionStore.getState().endSession()
   useBagStore.setState(useBagStore.getInitialState())
+  usePreferencesStore.setState(usePreferencesStore.getInitialState())
   await AsyncStorage.clear()
 })
 
@@ -54,6 +56,14 @@ describe('a guest', () => {
     expect(
       await screen.findByRole('button', { name: 'Start order' }),
     ).toHaveStyle({ backgroundColor: '#111827', borderRadius: 9999 })
+  })
+
+  test('sees the open screen change to the dark palette', async () => {
+    const heading = await screen.findByText('Second Steep')
+
+    await act(async () => usePreferencesStore.getState().setAppearance('dark'))
+
+    expect(heading).toHaveStyle({ color: '#FAFAFA' })
   })
 
   test('searches the menu', async () => {

@@ -36,24 +36,32 @@ export function ItemHeader({ title, isOpaque }: Props) {
   return (
     <View
       className={cx(
-        'absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 border-b px-4 pb-2',
+        'absolute inset-x-0 top-0 z-10 border-b px-4 pb-2',
         isOpaque ? 'border-line bg-card' : 'border-transparent bg-transparent',
       )}
-      style={[{ paddingTop: insets.top }, !isOpaque && styles.floating]}
+      style={isOpaque ? null : styles.floating}
     >
       {!isOpaque && <StatusBarScrim />}
-      <BackButton />
-      {isOpaque && (
-        <AppText
-          aria-hidden
-          size="header"
-          weight="bold"
-          numberOfLines={1}
-          className="mr-[52px] flex-1 text-center"
-        >
-          {title}
-        </AppText>
-      )}
+      <View
+        className={cx(
+          'flex-row items-center gap-2',
+          isOpaque ? 'self-stretch' : 'self-start',
+        )}
+        style={{ marginTop: insets.top }}
+      >
+        <BackButton />
+        {isOpaque && (
+          <AppText
+            aria-hidden
+            size="header"
+            weight="bold"
+            numberOfLines={1}
+            className="mr-[52px] flex-1 text-center"
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
     </View>
   )
 }

@@ -10,7 +10,17 @@ import { BagButton } from './bag-button'
 import { TabPill } from './tab-pill'
 
 const styles = StyleSheet.create({
-  bar: { pointerEvents: 'box-none' },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingTop: 24,
+    pointerEvents: 'box-none',
+  },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 })
 
@@ -31,10 +41,7 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      className="absolute inset-x-0 bottom-0 flex-row gap-2 px-3 pt-6"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
-    >
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <LinearGradient
         colors={[`${pageColor}00`, `${pageColor}E6`, pageColor]}
         style={styles.fade}

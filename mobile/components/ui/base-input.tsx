@@ -28,11 +28,11 @@ export function BaseInput(props: BaseInputProps) {
       placeholderTextColor={palette.muted}
       cursorColor={palette['accent-ink']}
       {...props}
-      style={[
-        INPUT_STYLE,
-        props.multiline && MULTILINE_STYLE,
-        { color: palette.ink },
-      ]}
+      style={{
+        ...INPUT_STYLE,
+        ...(props.multiline && MULTILINE_STYLE),
+        color: palette.ink,
+      }}
     />
   )
 }

@@ -34,10 +34,10 @@ export const ItemPicture = memo(function ItemPicture({
         'items-center justify-center overflow-hidden bg-fill',
         className,
       )}
-      style={[
-        placeholderColor ? { backgroundColor: placeholderColor } : null,
-        isGreyed && GREYED_STYLE,
-      ]}
+      style={{
+        ...(placeholderColor && { backgroundColor: placeholderColor }),
+        ...(isGreyed && GREYED_STYLE),
+      }}
     >
       {url ? (
         <Image

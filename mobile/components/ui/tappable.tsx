@@ -3,7 +3,6 @@ import {
   Pressable,
   type PressableProps,
   type Role,
-  type StyleProp,
   type ViewStyle,
 } from 'react-native'
 
@@ -16,7 +15,7 @@ interface Props extends Omit<
   'style' | 'onPressIn' | 'onPressOut'
 > {
   role: Role
-  style?: StyleProp<ViewStyle>
+  style?: ViewStyle
 }
 
 /** The base of every control. Pass `aria-label` unless it contains its text. */
@@ -25,7 +24,7 @@ export function Tappable({ style, ...props }: Props) {
   return (
     <Pressable
       {...props}
-      style={[style, isPressed && PRESSED_STYLE]}
+      style={isPressed ? { ...style, ...PRESSED_STYLE } : style}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
     />

@@ -92,6 +92,23 @@ test('initial choices leave a missing required choice unfilled', async ({
   await expect(getButton(page, 'Add to bag · $12.40')).toBeEnabled()
 })
 
+test('the button turns amber once the required choice is made', async ({
+  page,
+  openApp,
+  cafe,
+}) => {
+  const latte = await cafe.findItem('Latte')
+  await openApp(`/item/${latte.id}?optionIds=`)
+  await expect(getButton(page, 'Choose milk')).toBeDisabled()
+
+  await page.getByRole('radio', { name: 'Soy milk' }).click()
+
+  await expect(getButton(page, /^Add to bag/)).toHaveCSS(
+    'background-color',
+    'rgb(247, 167, 55)',
+  )
+})
+
 test('a link to a removed item says that it is gone', async ({
   page,
   openApp,
