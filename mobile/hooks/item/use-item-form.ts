@@ -6,7 +6,7 @@ import {
   getSelectedOptions,
 } from '@second-steep/domain/options'
 import { calculateUnitCents, priceEntry } from '@second-steep/domain/pricing'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import type { StackRoutes } from '@/app/routes'
 import { useBagStore } from '@/stores/bag.store'
@@ -53,9 +53,14 @@ export function useItemForm(entry: MenuEntry, params: ItemParams) {
   const reward = isReward ? rewardOffer.reward : null
   const qty = isReward ? 1 : chosenQty
   // A removed or sold-out option is deselected, never replaced by another.
-  const optionIds = getSelectedOptions(entry, chosenOptionIds)
-    .filter(({ available }) => available)
-    .map(({ id }) => id)
+  // Without useMemo, each keystroke in `request` renders every option group.
+  const optionIds = useMemo(
+    () =>
+      getSelectedOptions(entry, chosenOptionIds)
+        .filter(({ available }) => available)
+        .map(({ id }) => id),
+    [entry, chosenOptionIds],
+  )
 
   return {
     optionIds,

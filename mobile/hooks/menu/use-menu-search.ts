@@ -4,7 +4,7 @@ import {
   parseSearchTerms,
   searchMenu,
 } from '@second-steep/domain/search'
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useDebounce } from 'use-debounce'
 
 const DEBOUNCE_MS = 150
@@ -28,7 +28,11 @@ export function useMenuSearch(entries: readonly MenuEntry[], text: string) {
   const isSearching = isSearchable(text) && isSearchable(debouncedText)
   const query = isSearching ? debouncedText.trim() : ''
 
-  const index = isSearching ? buildSearchIndex(entries) : null
+  // Without useMemo, the React Compiler rebuilds `index` for each `query`.
+  const index = useMemo(
+    () => (isSearching ? buildSearchIndex(entries) : null),
+    [entries, isSearching],
+  )
   const results = index && searchMenu(index, query)
   return { query, results }
 }
