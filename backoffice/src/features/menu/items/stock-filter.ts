@@ -12,9 +12,10 @@ interface StockFilter {
 }
 
 function matchesSearch(text: string, searchText: string): boolean {
+  const foldedText = foldText(text)
   return foldText(searchText)
     .split(/\s+/)
-    .every((word) => foldText(text).includes(word))
+    .every((word) => foldedText.includes(word))
 }
 
 export function filterItems(
